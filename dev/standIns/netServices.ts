@@ -1,0 +1,3 @@
+import type { NetServices } from '@/types/services'
+
+export const netServices = {} as NetServices

@@ -1,0 +1,30 @@
+const alias = { '^@/(.*)$': '<rootDir>/src/$1' }
+
+// *.test.ts is logic, run in plain Node. *.test.tsx needs React Native, and runs once for each phone platform.
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.svg$': '<rootDir>/test/support/svgTransform.js' },
+  moduleNameMapper: alias,
+})
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/embed'],
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.ts$': '<rootDir>/test/support/typescriptTransform.js' },
+      moduleNameMapper: alias,
+      setupFilesAfterEnv: ['<rootDir>/test/support/seed.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+}

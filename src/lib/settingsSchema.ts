@@ -1,0 +1,25 @@
+import * as z from 'zod/mini'
+import type { Settings } from '@/types/settings'
+
+export const POLL_SECONDS = { least: 2, most: 30 }
+export const TERMINAL_FONT_SIZE = { least: 8, most: 24 }
+
+const between = ({ least, most }: typeof POLL_SECONDS) => z.int().check(z.gte(least), z.lte(most))
+
+export const settingsSchema = z.object({
+  syncEnabled: z.boolean(),
+  tempUnit: z.enum(['C', 'F']),
+  pollSeconds: between(POLL_SECONDS),
+  theme: z.enum(['light', 'dark', 'system']),
+  appLock: z.boolean(),
+  terminalFontSize: between(TERMINAL_FONT_SIZE),
+}) satisfies z.ZodMiniType<Settings>
+
+export const DEFAULT_SETTINGS: Settings = {
+  syncEnabled: false,
+  tempUnit: 'C',
+  pollSeconds: 5,
+  theme: 'system',
+  appLock: false,
+  terminalFontSize: 13,
+}

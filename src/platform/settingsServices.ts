@@ -1,0 +1,3 @@
+import type { SettingsServices } from '@/types/settingsServices'
+
+export const settingsServices: SettingsServices = {}

@@ -1,0 +1,37 @@
+import type { QueryKey } from '@tanstack/react-query'
+import { attempt, unwrap } from '@/lib/failure'
+import { callServer } from '@/stores/connectionStore'
+import type { ServerLink } from '@/types/link'
+import type { Result } from '@/types/result'
+import { cacheOf } from './cache'
+
+const UNSAVED_GC_MS = 5 * 60_000
+
+/** One thing to read from a server. Belfry repeats it by itself, so it must never wake a disk. */
+export interface ServerQuery<T> {
+  key: QueryKey
+  /** `T` is plain JSON and never undefined: use null for "there is none". */
+  read(link: ServerLink): Promise<Result<T>>
+  /** While a screen shows it: `true` for every `pollSeconds`, or a number of milliseconds for no more often than that. */
+  poll?: boolean | number
+  staleMs?: number
+  /** Kept on the device for offline use. It must hold no secret. */
+  persist?: boolean
+  /** Not asked for without SSH. */
+  needsSsh?: boolean
+}
+
+export function queryOptionsFor<T>(serverId: string, { key, read, staleMs = 1000, persist }: ServerQuery<T>) {
+  return {
+    queryKey: key,
+    queryFn: async () => unwrap(await callServer(serverId, read)),
+    staleTime: staleMs,
+    gcTime: persist ? Infinity : UNSAVED_GC_MS,
+    meta: { persist },
+  }
+}
+
+/** Reads through the cache, outside a screen. */
+export function fetchServerQuery<T>(serverId: string, query: ServerQuery<T>): Promise<Result<T>> {
+  return attempt(() => cacheOf(serverId).fetchQuery(queryOptionsFor(serverId, query)))
+}

@@ -1,0 +1,9 @@
+import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settingsSchema'
+import type { Settings } from '@/types/settings'
+import { createSavedStore } from './savedStore'
+
+export const useSettingsStore = createSavedStore<Settings>(
+  'settings',
+  { label: 'the settings', schema: settingsSchema },
+  DEFAULT_SETTINGS,
+)

@@ -1,0 +1,44 @@
+import { provideServices } from '@/lib/services'
+import { clearEarlierInstall } from '@/lib/storage/install'
+import { onSecretsChange } from '@/lib/storage/vault'
+import type { Unsubscribe } from '@/types/net'
+import type { Services } from '@/types/services'
+import { connections, followServers, showLastKnown } from './connectionStore'
+import { loadSavedStores } from './savedStore'
+import { loadServers, useServersStore } from './serversStore'
+import { useActiveServerStore, useSessionStore } from './sessionStore'
+import { useSettingsStore } from './settingsStore'
+import { readOrReport } from './storageStore'
+
+/** Reads what is stored, then keeps the connections in step with the servers, the network and the foreground. */
+export async function startApp(services: Services): Promise<Unsubscribe> {
+  provideServices(services)
+  const stores = [useServersStore, useActiveServerStore, useSessionStore]
+  const { getState: settings } = useSettingsStore
+  const pollSeconds = () => settings().pollSeconds
+  await Promise.all([readOrReport(clearEarlierInstall), loadServers(), loadSavedStores()])
+
+  let liveId: string | undefined
+  const reconcile = () => {
+    followServers(useServersStore.getState().servers, pollSeconds)
+    const { foreground } = useSessionStore.getState()
+    const wanted = foreground ? connections.get(useActiveServerStore.getState().serverId ?? '') : undefined
+    if (!foreground) connections.forEach((connection) => connection.rest())
+    if (wanted?.serverId === liveId) return
+    connections.get(liveId ?? '')?.rest()
+    liveId = wanted?.serverId
+    wanted?.start()
+    if (liveId) void showLastKnown(liveId)
+  }
+
+  const stops = [
+    ...stores.map((store) => store.subscribe(reconcile)),
+    services.network.onChange(() => connections.forEach((connection) => connection.reconnect())),
+    onSecretsChange((serverId, names) => void connections.get(serverId)?.secretsChanged(names)),
+  ]
+  useSessionStore.setState({ ready: true })
+  return () => {
+    stops.forEach((stop) => stop())
+    followServers([], pollSeconds)
+  }
+}

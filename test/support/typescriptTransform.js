@@ -1,0 +1,13 @@
+const { transformSync } = require('esbuild')
+
+module.exports = {
+  process: (source, sourcefile) =>
+    transformSync(source, {
+      loader: 'ts',
+      format: 'cjs',
+      target: 'node20',
+      supported: { 'dynamic-import': false },
+      sourcemap: 'both',
+      sourcefile,
+    }),
+}
