@@ -1,4 +1,4 @@
-import type { Endpoint } from './server'
+import type { Address, Endpoint } from './server'
 
 export type Unsubscribe = () => void
 
@@ -31,22 +31,24 @@ export interface HttpPost {
   signal: AbortSignal
 }
 
-/** The part of the WebSocket interface that graphql-ws uses. */
-export type TextSocket = Pick<WebSocket, 'readyState' | 'onopen' | 'onmessage' | 'onerror' | 'onclose' | 'close'> & {
+/** The part of the WebSocket interface that graphql-ws needs. Every end, a failure too, is one `onclose`. */
+export interface TextSocket {
+  readonly readyState: number
+  onopen?: (() => void) | null
+  onmessage?: ((event: { data: unknown }) => void) | null
+  onclose?: ((event: { code: number; reason: string }) => void) | null
   send(text: string): void
-}
-
-/** The system's HTTP and WebSocket, which check a certificate's chain and host name. */
-export interface SystemWeb {
-  /** Never follows a redirect, and never sends twice. Rejects with a FailureError. */
-  post(url: string, request: HttpPost): Promise<HttpReply>
-  openSocket(url: string, protocol: string, headers: Record<string, string>): TextSocket
+  close(): void
 }
 
 /** HTTP and WebSocket to one address, under that address's trust. */
 export interface Transport {
+  /** Never follows a redirect, and never sends twice. Rejects with a FailureError. */
   post(path: string, request: HttpPost): Promise<HttpReply>
   openSocket(path: string, protocol: string, headers: Record<string, string>): TextSocket
   /** Closes idle connections. Requests under way finish. */
   close(): void
 }
+
+/** The system's HTTP and WebSocket, which check a certificate's chain and host name. */
+export type SystemWeb = (address: Address) => Transport
