@@ -1,19 +1,48 @@
 import { useEffect, type ComponentType } from 'react'
 import { AppState } from 'react-native'
-import { setForeground } from '@/stores/sessionStore'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import AppTheme from '@/components/AppTheme'
+import ConfirmHost from '@/components/layers/ConfirmHost'
+import LayerHost from '@/components/layers/LayerHost'
+import ToastHost from '@/components/layers/ToastHost'
+import { loadFonts } from '@/components/loadFonts'
+import ServerFormHost from '@/components/servers/ServerFormHost'
+import AppLock from '@/components/settings/AppLock'
+import Navigation from '@/navigation/Navigation'
+import Screens from '@/navigation/Screens'
+import { setForeground, useSessionStore } from '@/stores/sessionStore'
 import { startApp } from '@/stores/startApp'
 import type { Services } from '@/types/services'
 
 function App() {
+  const ready = useSessionStore((state) => state.ready)
   useEffect(() => {
     const listener = AppState.addEventListener('change', (state) => setForeground(state !== 'background'))
     return () => listener.remove()
   }, [])
-  return null
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {ready && (
+        <AppTheme>
+          <Navigation>
+            <AppLock>
+              <LayerHost>
+                <Screens />
+                <ServerFormHost />
+                <ConfirmHost />
+              </LayerHost>
+              <ToastHost />
+            </AppLock>
+          </Navigation>
+        </AppTheme>
+      )}
+    </SafeAreaProvider>
+  )
 }
 
 /** Starts reading storage and reaching the server at once, before React has drawn anything. */
 export default function createApp(services: Services): ComponentType {
   void startApp(services)
+  loadFonts()
   return App
 }

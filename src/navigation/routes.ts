@@ -3,8 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 export type TabParams = {
   Dashboard: undefined
-  /** With an id, opens that container's detail. */
-  Docker: { containerId?: string } | undefined
+  /** With a name, opens that container's detail. */
+  Docker: { containerName?: string } | undefined
   VMs: undefined
   /** With an id, opens that disk's detail. */
   Storage: { diskId?: string } | undefined

@@ -1,3 +1,42 @@
+import { useNavigation } from '@react-navigation/native'
+import LinkCard from '@/components/LinkCard'
+import ScreenScroll from '@/components/ScreenScroll'
+
 export default function MoreScreen() {
-  return null
+  const { navigate } = useNavigation()
+  return (
+    <ScreenScroll>
+      <LinkCard icon="terminal" title="Terminal" hint="A shell on the server" onPress={() => navigate('Terminal')} />
+      <LinkCard
+        icon="bell"
+        title="Notifications"
+        hint="Alerts, warnings and notices"
+        onPress={() => navigate('Notifications')}
+      />
+      <LinkCard
+        icon="folder"
+        title="Shares"
+        hint="Where each one lives, and its free space"
+        onPress={() => navigate('Shares')}
+      />
+      <LinkCard
+        icon="logs"
+        title="System log"
+        hint="What the server is doing, as it happens"
+        onPress={() => navigate('SystemLog')}
+      />
+      <LinkCard
+        icon="power"
+        title="Array and power"
+        hint="The array, the mover, reboot and shutdown"
+        onPress={() => navigate('Power')}
+      />
+      <LinkCard
+        icon="settings"
+        title="Settings"
+        hint="Sync, units, theme and privacy"
+        onPress={() => navigate('Settings')}
+      />
+    </ScreenScroll>
+  )
 }

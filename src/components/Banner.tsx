@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { IconName } from '@/icons'
+import { RADIUS, SPACE, tint, type Tone } from '@/lib/theme'
+import Button from './Button'
+import Icon from './Icon'
+import IconButton from './IconButton'
+import Row from './Row'
+import Text from './Text'
+import { useTheme } from './useTheme'
+
+const ICON_OF: Record<Tone, IconName> = {
+  red: 'error',
+  amber: 'alert',
+  green: 'checkCircle',
+  blue: 'info',
+  grey: 'info',
+}
+
+interface Props {
+  tone: Tone
+  title?: string
+  message?: string
+  icon?: IconName
+  action?: { label: string; onPress(): void; busy?: boolean; disabled?: boolean }
+  onDismiss?(): void
+  /** Under the words. */
+  children?: ReactNode
+}
+
+export default function Banner({ tone, title, message, icon = ICON_OF[tone], action, onDismiss, children }: Props) {
+  const theme = useTheme()
+  const colors = { backgroundColor: tint(theme, tone), borderColor: theme.fill[tone] }
+  return (
+    <Row role={tone === 'red' ? 'alert' : 'status'} style={[styles.banner, onDismiss && styles.dismissable, colors]}>
+      <Icon name={icon} color={tone} />
+      <View style={styles.words}>
+        {!!title && (
+          <Text variant="strong" color={tone}>
+            {title}
+          </Text>
+        )}
+        {!!message && <Text>{message}</Text>}
+        {children}
+      </View>
+      {action && <Button small tone={tone} {...action} style={styles.action} />}
+      {onDismiss && <IconButton icon="close" label="Dismiss" color="supporting" onPress={onDismiss} />}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACE.gutter, borderWidth: 1, borderRadius: RADIUS.strip },
+  dismissable: { paddingRight: 0 },
+  words: { flex: 1, gap: 2, paddingVertical: 10 },
+  action: { maxWidth: '40%' },
+})

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { IconName } from '@/icons'
+import { SPACE } from '@/lib/theme'
+import Card from './Card'
+import Icon from './Icon'
+import Text from './Text'
+import Touchable from './Touchable'
+
+interface Props {
+  icon: IconName
+  title: string
+  hint: string
+  trailing?: ReactNode
+  onPress(): void
+}
+
+/** Leads to another screen. */
+export default function LinkCard({ icon, title, hint, trailing, onPress }: Props) {
+  return (
+    <Touchable onPress={onPress}>
+      <Card style={styles.card}>
+        <Icon name={icon} size={22} color="blue" />
+        <View style={styles.words}>
+          <Text variant="row">{title}</Text>
+          <Text variant="hint" color="faint">
+            {hint}
+          </Text>
+        </View>
+        {trailing}
+        <Icon name="chevronRight" color="faint" />
+      </Card>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter, minHeight: 64 },
+  words: { flex: 1, gap: 2 },
+})

@@ -1,0 +1,60 @@
+import { use, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import { StatusBar } from 'expo-status-bar'
+import { DARK } from '@/lib/theme'
+import { ServerScope } from '@/queries/server'
+import ConnectionStrip from './header/ConnectionStrip'
+import IconButton from './IconButton'
+import Text from './Text'
+import TopBar from './TopBar'
+import { ThemeScope, useTheme } from './useTheme'
+
+interface Props {
+  title: string
+  subtitle?: string
+  /** Buttons at the end of the title bar. */
+  actions?: ReactNode
+  /** A session with a connection of its own, such as a terminal: dark in both themes, and left by Close. */
+  dark?: boolean
+  children: ReactNode
+}
+
+/** A full-screen view under a slim title bar. */
+export default function Page({ title, subtitle, actions, dark, children }: Props) {
+  const navigation = useNavigation()
+  const appTheme = useTheme()
+  const theme = dark ? DARK : appTheme
+  const hasServer = !!use(ServerScope)
+  return (
+    <ThemeScope value={theme}>
+      {dark && <StatusBar style="light" />}
+      <View style={[styles.fill, { backgroundColor: theme.page }]}>
+        <TopBar>
+          <IconButton
+            icon={dark ? 'close' : 'arrowLeft'}
+            label={dark ? 'Close' : 'Back'}
+            onPress={() => navigation.goBack()}
+          />
+          <View style={styles.fill}>
+            <Text role="heading" variant="title" numberOfLines={1}>
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="caption" color="faint" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {actions}
+        </TopBar>
+        {hasServer && !dark && <ConnectionStrip />}
+        {children}
+      </View>
+    </ThemeScope>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+})

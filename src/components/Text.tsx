@@ -1,0 +1,16 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
+import { TYPE, type Ink } from '@/lib/theme'
+import { useTheme } from './useTheme'
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE
+  color?: Ink
+}
+
+/** Roboto's digits are all of one width, so live figures hold still. */
+export default function Text({ variant = 'body', color = 'strong', style, ...rest }: Props) {
+  const { ink } = useTheme()
+  return <NativeText style={[styles[variant], { color: ink[color] }, style]} {...rest} />
+}
+
+const styles = StyleSheet.create(TYPE)
