@@ -39,19 +39,23 @@ import fit from './lucide-maximize.svg'
 import folder from './lucide-folder.svg'
 import globe from './lucide-globe.svg'
 import grip from './lucide-grip-vertical.svg'
+import help from './lucide-circle-question-mark.svg'
 import history from './lucide-history.svg'
 import home from './lucide-house.svg'
 import info from './lucide-info.svg'
 import key from './lucide-key-round.svg'
 import keyboard from './lucide-keyboard.svg'
+import keyboardOff from './lucide-keyboard-off.svg'
 import layers from './lucide-layers.svg'
 import linux from './belfry-penguin.svg'
 import lock from './lucide-lock.svg'
 import logs from './lucide-scroll-text.svg'
 import macos from './lucide-apple.svg'
 import memory from './lucide-memory-stick.svg'
+import minimize from './lucide-minimize.svg'
 import minus from './lucide-minus.svg'
 import monitor from './lucide-monitor.svg'
+import monitorOff from './lucide-monitor-off.svg'
 import moon from './lucide-moon.svg'
 import more from './lucide-ellipsis.svg'
 import mouse from './lucide-mouse.svg'
@@ -81,7 +85,9 @@ import textSmaller from './lucide-a-arrow-down.svg'
 import thermometer from './lucide-thermometer.svg'
 import toBottom from './lucide-arrow-down-to-line.svg'
 import trash from './lucide-trash-2.svg'
+import typeText from './lucide-clipboard-type.svg'
 import unarchive from './lucide-archive-restore.svg'
+import unplug from './lucide-unplug.svg'
 import update from './lucide-circle-arrow-up.svg'
 import upload from './lucide-upload.svg'
 import usb from './lucide-usb.svg'
@@ -130,19 +136,23 @@ export const ICONS = {
   folder,
   globe,
   grip,
+  help,
   history,
   home,
   info,
   key,
   keyboard,
+  keyboardOff,
   layers,
   linux,
   lock,
   logs,
   macos,
   memory,
+  minimize,
   minus,
   monitor,
+  monitorOff,
   moon,
   more,
   mouse,
@@ -172,7 +182,9 @@ export const ICONS = {
   thermometer,
   toBottom,
   trash,
+  typeText,
   unarchive,
+  unplug,
   update,
   upload,
   usb,
