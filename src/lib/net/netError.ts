@@ -24,6 +24,12 @@ const FAILURES = {
     message: `${host} cannot be reached from here. Check that the server is on, and that this device is on its network or VPN.`,
   }),
   noNetwork: () => ({ kind: 'unreachable', reason: 'noNetwork', message: 'This device has no network.' }),
+  /** iOS gives one error for having no network and for an app that may not use the local one. */
+  notAllowed: ({ host }) => ({
+    kind: 'unreachable',
+    reason: 'other',
+    message: `${host} cannot be reached. Allow Belfry in Settings › Privacy & Security › Local Network, then try again.`,
+  }),
   dropped: ({ host }) => ({ kind: 'unreachable', reason: 'dropped', message: `The connection to ${host} was lost.` }),
   untrusted: ({ host }) => ({
     kind: 'certificate',
