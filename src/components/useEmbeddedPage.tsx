@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
+import { attempt, unwrap } from '@/lib/failure'
+import { services } from '@/lib/services'
+import type { Result } from '@/types/result'
+import type { PageHandle } from '@/types/services'
+
+interface Options<FromPage> {
+  /** A function of the module, not of the render: `() => import('@/generated/terminal.json')`. */
+  load(): Promise<{ default: string }>
+  label: string
+  onMessage(message: FromPage): void
+}
+
+interface EmbeddedPage<ToPage> {
+  /** Fills its parent. */
+  view: ReactNode
+  send(message: ToPage): void
+  /** Call it before asking the page to raise the keyboard. */
+  focus(): void
+}
+
+/**
+ * The app's end of the line to a page of embed/. The page speaks first: what is sent before that is lost. If the
+ * system kills the page, it is loaded anew, empty, and speaks first again.
+ */
+export function useEmbeddedPage<ToPage, FromPage>({ load, label, onMessage }: Options<FromPage>): EmbeddedPage<ToPage> {
+  const { PageHost } = services()
+  const page = useRef<PageHandle>(null)
+  const [loaded, setLoaded] = useState<Result<{ default: string }>>()
+  useEffect(() => void attempt(load).then(setLoaded), [load])
+
+  return {
+    view: loaded && (
+      <PageHost
+        ref={page}
+        html={unwrap(loaded).default}
+        label={label}
+        onMessage={(text) => onMessage(JSON.parse(text))}
+      />
+    ),
+    send: useCallback((message) => page.current?.post(JSON.stringify(message)), []),
+    focus: useCallback(() => page.current?.focus(), []),
+  }
+}
