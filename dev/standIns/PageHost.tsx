@@ -1,3 +1,4 @@
+import './installBuffer'
 import { useEffect, useImperativeHandle, useRef } from 'react'
 import type { PageHostProps } from '@/types/services'
 
@@ -7,14 +8,7 @@ const FRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 }
 /** An iframe in place of the phone's web view. The page and its messages are the same. */
 export default function PageHost({ html, label, onMessage, ref }: PageHostProps) {
   const frame = useRef<HTMLIFrameElement>(null)
-  useImperativeHandle(
-    ref,
-    () => ({
-      post: (text) => frame.current?.contentWindow?.postMessage(text, '*'),
-      focus: () => frame.current?.focus(),
-    }),
-    [],
-  )
+  useImperativeHandle(ref, () => ({ post: (text) => frame.current?.contentWindow?.postMessage(text, '*') }), [])
   useEffect(() => {
     const receive = (event: MessageEvent) => event.source === frame.current?.contentWindow && onMessage(event.data)
     window.addEventListener('message', receive)

@@ -15,8 +15,6 @@ interface EmbeddedPage<ToPage> {
   /** Fills its parent. */
   view: ReactNode
   send(message: ToPage): void
-  /** Call it before asking the page to raise the keyboard. */
-  focus(): void
 }
 
 /**
@@ -39,6 +37,5 @@ export function useEmbeddedPage<ToPage, FromPage>({ load, label, onMessage }: Op
       />
     ),
     send: useCallback((message) => page.current?.post(JSON.stringify(message)), []),
-    focus: useCallback(() => page.current?.focus(), []),
   }
 }

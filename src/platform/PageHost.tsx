@@ -11,11 +11,7 @@ export default function PageHost({ html, label, onMessage, ref }: PageHostProps)
   const source = useMemo(() => ({ html }), [html])
   // Android forbids any use of a web view whose process was killed, and iOS would reload it blank.
   const [generation, replaceView] = useReducer((count: number) => count + 1, 0)
-  useImperativeHandle(
-    ref,
-    () => ({ post: (text) => view.current?.postMessage(text), focus: () => view.current?.requestFocus() }),
-    [],
-  )
+  useImperativeHandle(ref, () => ({ post: (text) => view.current?.postMessage(text) }), [])
   return (
     <WebView
       key={generation}
@@ -34,6 +30,7 @@ export default function PageHost({ html, label, onMessage, ref }: PageHostProps)
       domStorageEnabled={false}
       saveFormDataDisabled
       // The page raises the keyboard when asked to, and the app puts its own keys above it.
+      onLoadEnd={() => view.current?.requestFocus()}
       keyboardDisplayRequiresUserAction={false}
       hideKeyboardAccessoryView
       // The page does its own scrolling and zooming.
