@@ -1,21 +1,19 @@
-import { addressOf, origin } from '@/lib/address'
+import { origin } from '@/lib/address'
 import { API_PATH, KEY_HEADER } from '@/lib/api/knock'
 import { readLoad, readNetworkRates, watchMetrics } from '@/lib/api/metrics'
 import { readApiVersion } from '@/lib/api/version'
 import { attempt, fail, FailureError, unwrap } from '@/lib/failure'
 import type { PushOptions } from '@/lib/net/pushChannel'
-import { services } from '@/lib/services'
-import { readSecrets } from '@/lib/storage/vault'
 import type { ConnectionState, ConnectionStatus, GraphqlRequest, PushChannel, ServerLink } from '@/types/link'
 import type { MetricSample } from '@/types/metrics'
 import type { HttpReply, Unsubscribe } from '@/types/net'
 import type { Failure } from '@/types/result'
-import type { Address, SavedServer, SecretName, Secrets } from '@/types/server'
-import type { HostShell, SshLogin } from '@/types/shell'
+import type { Address, SavedServer, SecretName } from '@/types/server'
+import type { HostShell } from '@/types/shell'
+import { Gateway } from './gateway'
 import { LiveSocket } from './liveSocket'
 import { Once } from './once'
-import { findRoute, postOn, requireAgreement, type Route } from './route'
-import { SshAccess, sshLogin } from './sshAccess'
+import { SshAccess } from './sshAccess'
 
 type Kinds = Failure['kind'][]
 /** Only the owner can mend these, so Belfry stops trying. */
@@ -41,10 +39,8 @@ export interface ConnectionOptions {
 /** The one owner of all traffic to a server: its address, status, push socket, polling and SSH. */
 export class Connection implements ServerLink {
   readonly serverId: string
-  private secrets: Secrets = {}
   private failure: Failure | undefined
   private seenAt: number | undefined
-  private lastRoute: Route | undefined
   private lastVersion: string | undefined
   private stopMetrics: Unsubscribe | undefined
   private pollTimer: ReturnType<typeof setTimeout> | undefined
@@ -53,21 +49,18 @@ export class Connection implements ServerLink {
   private turn = 0
   /** The live feed should run. */
   private wanted = false
-  private closed = false
 
+  private readonly gateway: Gateway
   private readonly socket: LiveSocket
   private readonly ssh = new SshAccess({
-    isSetUp: () => !!sshLogin(this.server, this.secrets, this.server.host),
-    login: () => this.currentLogin(),
+    isSetUp: () => this.gateway.hasSshLogin,
+    host: () => this.gateway.address.host,
+    login: async () => {
+      if (!this.failure) await attempt(() => this.gateway.route())
+      return this.gateway.sshLogin()
+    },
     onChange: () => this.publish(),
   })
-  private readonly route = new Once<Route>(
-    async () => {
-      const [network] = await Promise.all([services().network.current(), this.loadSecrets()])
-      return findRoute(this.server, this.secrets, network)
-    },
-    (route) => route.transport.close(),
-  )
   private readonly version = new Once(async () => {
     const version = await readApiVersion(this)
     if (!version.ok && version.failure.kind === 'tooOld') this.goDown(version.failure)
@@ -77,10 +70,11 @@ export class Connection implements ServerLink {
   })
 
   constructor(
-    private server: SavedServer,
+    server: SavedServer,
     private readonly options: ConnectionOptions,
   ) {
     this.serverId = server.id
+    this.gateway = new Gateway(server, () => this.publish())
     this.socket = new LiveSocket({
       serverId: server.id,
       open: () => this.openChannel(),
@@ -100,17 +94,12 @@ export class Connection implements ServerLink {
   }
 
   async address(): Promise<Address> {
-    return (await this.currentRoute()).address
+    return (await this.gateway.route()).address
   }
 
   async post(request: GraphqlRequest, signal: AbortSignal): Promise<HttpReply> {
     if (this.failure && this.blocked) throw new FailureError(this.failure)
-    const route = await this.currentRoute()
-    // The caller has given up and said so. A mutation must not go out after that.
-    if (signal.aborted) fail({ kind: 'timeout' }, 'The request was not sent.')
-    const reply = await postOn(route, request, signal)
-    if (route.apiKey === this.secrets.apiKey) return reply
-    fail({ kind: 'unreachable', reason: 'dropped' }, 'The API key was changed while the request was under way.')
+    return this.gateway.post(request, signal)
   }
 
   subscribe: ServerLink['subscribe'] = (handler) => this.socket.subscribe(handler)
@@ -121,14 +110,13 @@ export class Connection implements ServerLink {
   }
 
   /** Until this has ended, `shell` may be missing only because the secrets are not read yet. */
-  async loadSecrets(): Promise<void> {
-    this.secrets = await readSecrets(this.serverId)
-    this.publish()
+  loadSecrets(): Promise<void> {
+    return this.gateway.loadSecrets()
   }
 
   /** Starts the live feed: the socket, and polling whenever the socket is down. */
   start(): void {
-    if (this.socket.state !== 'stopped' || this.closed) return
+    if (this.socket.state !== 'stopped' || this.gateway.closed) return
     if (Date.now() - (this.seenAt ?? 0) > RECENT_MS) this.seenAt = undefined
     this.wanted = true
     if (!this.blocked) this.begin()
@@ -143,7 +131,7 @@ export class Connection implements ServerLink {
   }
 
   close(): void {
-    this.closed = true
+    this.gateway.closed = true
     this.rest()
     this.ssh.reset()
   }
@@ -161,10 +149,10 @@ export class Connection implements ServerLink {
   }
 
   serverChanged(server: SavedServer): void {
-    const before = this.server
+    const before = this.gateway.server
     const addresses = (of: SavedServer) => `${origin(of)} ${of.away ? origin(of.away) : ''}`
     const moved = addresses(server) !== addresses(before)
-    this.server = server
+    this.gateway.server = server
     this.changed(moved, moved || server.sshUser !== before.sshUser || server.sshPort !== before.sshPort)
   }
 
@@ -192,7 +180,7 @@ export class Connection implements ServerLink {
   private changed(api: boolean, ssh: boolean): void {
     if (ssh) this.ssh.reset()
     if (api) {
-      this.failure = this.seenAt = this.lastRoute = undefined
+      this.failure = this.seenAt = this.gateway.lastRoute = undefined
       this.socket.stop()
       this.reconnect()
     }
@@ -209,30 +197,8 @@ export class Connection implements ServerLink {
     this.probing = undefined
     clearTimeout(this.pollTimer)
     this.stopMetrics?.()
-    this.route.forget()
+    this.gateway.forget()
     this.version.forget()
-  }
-
-  /** A route that was being checked while the network or the secrets changed is checked again. */
-  private async currentRoute(): Promise<Route> {
-    if (this.closed) fail({ kind: 'unreachable', reason: 'other' }, 'This server has been removed.')
-    const asked = this.route.get()
-    const route = await asked
-    if (!this.route.holds(asked)) return this.currentRoute()
-    if (route !== this.lastRoute) {
-      this.lastRoute = route
-      this.ssh.movedTo(route.address.host)
-      this.publish()
-    }
-    return route
-  }
-
-  /** SSH is how an owner mends a broken web server, so it does not depend on a route. The host key guards it. */
-  private async currentLogin(): Promise<SshLogin | undefined> {
-    if (!this.failure) await attempt(() => this.currentRoute())
-    const address = this.lastRoute?.address ?? addressOf(this.server)
-    requireAgreement(this.secrets, address)
-    return this.closed ? undefined : sshLogin(this.server, this.secrets, address.host)
   }
 
   private async openChannel(): Promise<PushChannel> {
@@ -240,7 +206,7 @@ export class Connection implements ServerLink {
     // Each socket follows a request that was not redirected. That also notices an API that came back upgraded.
     if (this.socket.state === 'down') this.version.forget()
     await this.apiVersion()
-    const route = turn === this.turn ? await this.currentRoute() : undefined
+    const route = turn === this.turn ? await this.gateway.route() : undefined
     if (!route || turn !== this.turn) fail({ kind: 'unreachable', reason: 'dropped' }, 'The socket is not wanted.')
     this.stopMetrics?.()
     this.stopMetrics = watchMetrics(this, (sample) => {
@@ -293,7 +259,7 @@ export class Connection implements ServerLink {
     if (this.blocked) return
     if (failure.message !== this.failure?.message) this.failure = failure
     this.seenAt = undefined
-    this.route.forget()
+    this.gateway.forget()
     this.version.forget()
     if (this.blocked) this.socket.stop()
     else if (this.socket.state === 'live') this.socket.drop()
@@ -302,17 +268,17 @@ export class Connection implements ServerLink {
 
   private markSeen(): void {
     this.seenAt = Date.now()
-    if (!this.closed) this.options.onSeen()
+    if (!this.gateway.closed) this.options.onSeen()
     this.publish()
   }
 
   private publish(): void {
-    if (this.closed) return
+    if (this.gateway.closed) return
     this.options.onState({
       status: this.status,
       answering: this.seenAt !== undefined,
       failure: this.failure,
-      place: this.lastRoute?.place,
+      place: this.gateway.lastRoute?.place,
       apiVersion: this.lastVersion,
       ...this.ssh.state,
     })

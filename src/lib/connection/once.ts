@@ -1,5 +1,7 @@
 /** One shared answer, worked out when first asked for. A failed try is not remembered. */
 export class Once<T> {
+  /** Changes when an answer, given or still to come, is forgotten. */
+  edition = 0
   private current: Promise<T> | undefined
 
   constructor(
@@ -11,17 +13,16 @@ export class Once<T> {
     if (this.current) return this.current
     const started = this.work()
     this.current = started
-    started.catch(() => this.holds(started) && this.forget())
+    started.catch(() => {
+      if (this.current === started) this.current = undefined
+    })
     return started
   }
 
-  /** False once the answer has been forgotten. */
-  holds(answer: Promise<T>): boolean {
-    return this.current === answer
-  }
-
   forget(): void {
-    this.current?.then(this.discard, () => undefined)
+    if (!this.current) return
+    this.current.then(this.discard, () => undefined)
     this.current = undefined
+    this.edition++
   }
 }

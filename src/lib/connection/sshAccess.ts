@@ -20,6 +20,7 @@ export function sshLogin(
 
 interface Options {
   isSetUp(): boolean
+  host(): string
   /** The login for the address now in use. */
   login(): Promise<SshLogin | undefined>
   onChange(): void
@@ -29,7 +30,7 @@ interface Options {
 export class SshAccess {
   /** By endpoint: after a change of address, a terminal on the old one runs to its end. */
   private readonly shells = new Map<string, OwnedShell>()
-  private blockedBy: Failure | undefined
+  private refusal: Failure | undefined
 
   private readonly shell: HostShell = {
     run: (...call) => this.use((shell) => shell.run(...call)),
@@ -56,7 +57,12 @@ export class SshAccess {
   reset(): void {
     this.shells.forEach((shell) => shell.close())
     this.shells.clear()
-    this.blockedBy = undefined
+    this.refusal = undefined
+  }
+
+  /** A host key that waits for the owner at one address says nothing about the other. */
+  private get blockedBy(): Failure | undefined {
+    return this.refusal?.kind === 'hostKey' && this.refusal.host !== this.options.host() ? undefined : this.refusal
   }
 
   private async use<T>(call: (shell: HostShell) => Promise<T>): Promise<T> {
@@ -71,15 +77,10 @@ export class SshAccess {
     } catch (error) {
       const failure = toFailure(error)
       if ((failure.kind === 'sshAuth' || failure.kind === 'hostKey') && this.shells.get(endpoint) === shell) {
-        this.blockedBy ??= failure
+        this.refusal = this.blockedBy ?? failure
         this.options.onChange()
       }
       throw error
     }
-  }
-
-  /** A host key that waits for the owner at one address says nothing about the other. */
-  movedTo(host: string): void {
-    if (this.blockedBy?.kind === 'hostKey' && this.blockedBy.host !== host) this.blockedBy = undefined
   }
 }
