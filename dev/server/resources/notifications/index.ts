@@ -1,0 +1,7 @@
+import type { Resource } from '../../resource'
+
+export type NotificationsState = object
+
+export const notifications: Resource<NotificationsState> = {
+  create: () => ({}),
+}

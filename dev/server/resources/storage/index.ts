@@ -1,0 +1,7 @@
+import type { Resource } from '../../resource'
+
+export type StorageState = object
+
+export const storage: Resource<StorageState> = {
+  create: () => ({}),
+}

@@ -1,0 +1,7 @@
+import type { Resource } from '../../resource'
+
+export type UpsState = object
+
+export const ups: Resource<UpsState> = {
+  create: () => ({}),
+}

@@ -1,0 +1,7 @@
+import type { Resource } from '../../resource'
+
+export type VmsState = object
+
+export const vms: Resource<VmsState> = {
+  create: () => ({}),
+}
