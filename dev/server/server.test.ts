@@ -93,13 +93,14 @@ describe('SSH', () => {
       client[kind](...args, (error, channel) => {
         if (error) return reject(error)
         channel.text = ''
+        channel.ended = once(channel, 'close')
         resolve(channel.on('data', (bytes) => (channel.text = (channel.text + bytes).slice(-2000))))
       }),
     )
 
   async function run(client, command, stdin = '') {
     const channel = await open(client, 'exec', command)
-    const [exitCode] = await once(channel.end(stdin), 'close')
+    const [exitCode] = await channel.end(stdin).ended
     return [channel.text, exitCode]
   }
 
@@ -139,7 +140,7 @@ describe('SSH', () => {
     await until(() => shell.text.includes('132\r\n'))
     expect(server.commands).toEqual(['yes', 'tput cols'])
     shell.write('exit 4\r')
-    expect((await once(shell, 'close'))[0]).toBe(4)
+    expect((await shell.ended)[0]).toBe(4)
   })
 
   test('refuses an eleventh channel', async () => {

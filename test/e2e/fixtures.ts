@@ -38,10 +38,7 @@ export function appIn(page, server) {
     tab: (name) => page.getByRole('tab', { name }).tap(),
     toBackground: () => setVisibility('hidden'),
     toForeground: () => setVisibility('visible'),
-    async clipboard() {
-      await page.context().grantPermissions(['clipboard-read', 'clipboard-write'])
-      return page.evaluate(() => navigator.clipboard.readText())
-    },
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     /** Saves a picture in the folder that SHOTS names, and does nothing without one. */
     async shot(name) {
       if (process.env.SHOTS) await page.screenshot({ path: join(process.env.SHOTS, `${name}.png`) })

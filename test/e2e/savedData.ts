@@ -6,11 +6,10 @@ import { clearEarlierInstall } from '@/lib/storage/install'
 import { KEY_PREFIX } from '@/lib/storage/record'
 import { writeServerRecord } from '@/lib/storage/serverRecords'
 import { replaceSecrets } from '@/lib/storage/vault'
+import { HOME_NETWORK } from '../../dev/standIns/network'
 import { KEYCHAIN_PREFIX } from '../../dev/standIns/secureStore'
 import { TEST_LOGIN } from '../../dev/testLogin'
 import { memoryStore } from '../support/memoryStore'
-
-const HOME_NETWORK = 'wifi 192.168.1.0/24'
 
 /** The address of a fake server, as a saved server holds it. */
 export const addressOf = (server, useHttps = true) => ({
