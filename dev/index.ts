@@ -1,3 +1,4 @@
+import './standIns/installBuffer'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import createApp from '@/App'

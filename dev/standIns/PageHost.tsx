@@ -1,4 +1,3 @@
-import './installBuffer'
 import { useEffect, useImperativeHandle, useRef } from 'react'
 import type { PageHostProps } from '@/types/services'
 

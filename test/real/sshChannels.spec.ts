@@ -68,7 +68,7 @@ test('a terminal gets one window of output, and more only as that is dealt with'
 })
 
 test('closing a quiet stream ends its process on the server', async ({ start }) => {
-  // Before 9.8, which is older than any Unraid that Belfry supports, OpenSSH passes on no signal for root.
+  // Before 10.0, OpenSSH passes on no signal in a session of root.
   const shell = (await start()).shell({ user: 'guest' })
   const channel = await shell.open({ command: sh`echo $$; exec sleep 600` })
   const pid = gather(channel)

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { authorizedKeyLine, makeDeviceKey } from '@/lib/net/ssh/deviceKey'
+import { authorizedKeyLine, makeDeviceKey } from '@/lib/deviceKey'
 import { sh } from '@/lib/shell'
 import { freePort } from './programs'
 import { test } from './sshClient'

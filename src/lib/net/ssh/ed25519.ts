@@ -1,5 +1,5 @@
 import { PublicKeyAlgorithm, SshDataReader, type KeyPair, type Signer, type Verifier } from '@microsoft/dev-tunnels-ssh'
-import { ED25519, makeDeviceKey, publicKeyBlob, readDeviceKey, SSH_ED25519 } from './deviceKey'
+import { ED25519, makeDeviceKey, publicKeyBlob, readDeviceKey, SSH_ED25519 } from '@/lib/deviceKey'
 
 interface KeyParts {
   publicKey: Buffer

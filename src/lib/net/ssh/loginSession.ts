@@ -14,7 +14,7 @@ import {
 import { hostAndPort } from '@/lib/address'
 import { fail } from '@/lib/failure'
 import type { SshLogin } from '@/types/shell'
-import { readDeviceKey } from './deviceKey'
+import { readDeviceKey } from '@/lib/deviceKey'
 import { Ed25519Algorithm, Ed25519Key } from './ed25519'
 
 const replace = <T>(list: T[], ...items: T[]) => list.splice(0, list.length, ...items)
