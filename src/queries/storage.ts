@@ -1,0 +1,33 @@
+import { readArrayUsage, readFillLimits, readStorage, type ArrayUsage } from '@/lib/api/storage/array'
+import { readHostDisks } from '@/lib/api/storage/hostDisks'
+import type { FillLimits, HostDisks, Storage } from '@/types/storage'
+import type { ServerQuery } from './serverQuery'
+
+export const arrayUsageQuery: ServerQuery<ArrayUsage> = {
+  key: ['storage', 'usage'],
+  read: readArrayUsage,
+  poll: 30_000,
+  persist: true,
+}
+
+export const storageQuery: ServerQuery<Storage> = {
+  key: ['storage', 'array'],
+  read: readStorage,
+  poll: true,
+  persist: true,
+}
+
+export const hostDisksQuery: ServerQuery<HostDisks> = {
+  key: ['storage', 'host'],
+  read: readHostDisks,
+  poll: true,
+  persist: true,
+  needsSsh: true,
+}
+
+export const fillLimitsQuery: ServerQuery<FillLimits> = {
+  key: ['storage', 'fillLimits'],
+  read: readFillLimits,
+  staleMs: 10 * 60_000,
+  persist: true,
+}
