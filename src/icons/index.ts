@@ -52,6 +52,7 @@ import lock from './lucide-lock.svg'
 import logs from './lucide-scroll-text.svg'
 import macos from './lucide-apple.svg'
 import memory from './lucide-memory-stick.svg'
+import merge from './lucide-merge.svg'
 import minimize from './lucide-minimize.svg'
 import minus from './lucide-minus.svg'
 import monitor from './lucide-monitor.svg'
@@ -71,6 +72,7 @@ import plus from './lucide-plus.svg'
 import power from './lucide-power.svg'
 import refresh from './lucide-rotate-cw.svg'
 import restart from './lucide-rotate-ccw.svg'
+import scale from './lucide-scale.svg'
 import search from './lucide-search.svg'
 import server from './lucide-server.svg'
 import settings from './lucide-settings.svg'
@@ -83,6 +85,7 @@ import terminal from './lucide-square-terminal.svg'
 import textLarger from './lucide-a-arrow-up.svg'
 import textSmaller from './lucide-a-arrow-down.svg'
 import thermometer from './lucide-thermometer.svg'
+import timer from './lucide-timer.svg'
 import toBottom from './lucide-arrow-down-to-line.svg'
 import trash from './lucide-trash-2.svg'
 import typeText from './lucide-clipboard-type.svg'
@@ -149,6 +152,7 @@ export const ICONS = {
   logs,
   macos,
   memory,
+  merge,
   minimize,
   minus,
   monitor,
@@ -168,6 +172,7 @@ export const ICONS = {
   power,
   refresh,
   restart,
+  scale,
   search,
   server,
   settings,
@@ -180,6 +185,7 @@ export const ICONS = {
   textLarger,
   textSmaller,
   thermometer,
+  timer,
   toBottom,
   trash,
   typeText,

@@ -1,11 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import Icon from '@/components/Icon'
+import UnreadBadge from '@/components/notifications/UnreadBadge'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
 import { useGutters } from '@/components/usePagePadding'
 import { useTheme } from '@/components/useTheme'
 import type { IconName } from '@/icons'
+import ActiveServer from './ActiveServer'
 import type { TabParams } from './routes'
 
 /** In a window lower than this, as on a phone on its side, labels go beside the icons. */
@@ -50,6 +52,11 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             <View style={styles.mark}>
               <View style={[styles.dash, active && { backgroundColor: fill.blue }]} />
               <Icon name={ICON_OF[name as keyof TabParams]} size={isLow ? 20 : 27} color={color} />
+              {name === 'More' && (
+                <ActiveServer>
+                  <UnreadBadge />
+                </ActiveServer>
+              )}
             </View>
             <Text
               variant={active ? 'label' : 'hint'}

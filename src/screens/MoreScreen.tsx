@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
+import CountBadge from '@/components/CountBadge'
 import LinkCard from '@/components/LinkCard'
 import ScreenScroll from '@/components/ScreenScroll'
+import { useUnreadCount } from '@/queries/notifications/counts'
 
 export default function MoreScreen() {
   const { navigate } = useNavigation()
+  const unread = useUnreadCount()
   return (
     <ScreenScroll>
       <LinkCard icon="terminal" title="Terminal" hint="A shell on the server" onPress={() => navigate('Terminal')} />
@@ -11,14 +14,10 @@ export default function MoreScreen() {
         icon="bell"
         title="Notifications"
         hint="Alerts, warnings and notices"
+        trailing={!!unread && <CountBadge count={unread} />}
         onPress={() => navigate('Notifications')}
       />
-      <LinkCard
-        icon="folder"
-        title="Shares"
-        hint="Where each one lives, and its free space"
-        onPress={() => navigate('Shares')}
-      />
+      <LinkCard icon="folder" title="Shares" hint="Free space and protection" onPress={() => navigate('Shares')} />
       <LinkCard
         icon="logs"
         title="System log"
