@@ -1,3 +1,47 @@
+import { StyleSheet, View } from 'react-native'
+import EmptyState from '@/components/EmptyState'
+import Page from '@/components/Page'
+import QueryState from '@/components/QueryState'
+import ScreenList from '@/components/ScreenList'
+import ShareCard from '@/components/shares/ShareCard'
+import Text from '@/components/Text'
+import { SPACE } from '@/lib/theme'
+import { useServer } from '@/queries/server'
+import { useShares } from '@/queries/shares'
+
 export default function SharesScreen() {
-  return null
+  const view = useShares()
+  const header = (
+    <View style={styles.header}>
+      <QueryState view={view} what="shares">
+        {(shares) =>
+          shares.length === 0 ? (
+            <EmptyState
+              icon="folder"
+              title="No shares"
+              hint="Shares are made on Unraid's Shares page, and show while the array is started."
+            />
+          ) : (
+            <Text variant="hint" color="faint">
+              Space is that of the disks or pool that hold a share, so shares kept together show the same figures.
+            </Text>
+          )
+        }
+      </QueryState>
+    </View>
+  )
+  return (
+    <Page title="Shares" subtitle={useServer()?.name}>
+      <ScreenList
+        data={view.data}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => <ShareCard share={item} />}
+        ListHeaderComponent={header}
+      />
+    </Page>
+  )
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.row, marginBottom: SPACE.gutter },
+})
