@@ -1,5 +1,6 @@
 import { useEffect, type ComponentType } from 'react'
 import { AppState } from 'react-native'
+import { preventAutoHideAsync } from 'expo-splash-screen'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import AppTheme from '@/components/AppTheme'
 import ConfirmHost from '@/components/layers/ConfirmHost'
@@ -43,6 +44,7 @@ function App() {
 /** Starts reading storage and reaching the server at once, before React has drawn anything. */
 export default function createApp(services: Services): ComponentType {
   void startApp(services)
+  void preventAutoHideAsync()
   loadFonts()
   return App
 }

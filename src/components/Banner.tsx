@@ -7,6 +7,7 @@ import Icon from './Icon'
 import IconButton from './IconButton'
 import Row from './Row'
 import Text from './Text'
+import { useGutters } from './usePagePadding'
 import { useTheme } from './useTheme'
 
 const ICON_OF: Record<Tone, IconName> = {
@@ -24,33 +25,49 @@ interface Props {
   icon?: IconName
   action?: { label: string; onPress(): void; busy?: boolean; disabled?: boolean }
   onDismiss?(): void
+  /** From edge to edge, under a top bar. */
+  strip?: boolean
   /** Under the words. */
   children?: ReactNode
 }
 
-export default function Banner({ tone, title, message, icon = ICON_OF[tone], action, onDismiss, children }: Props) {
+export default function Banner({
+  tone,
+  title,
+  message,
+  icon = ICON_OF[tone],
+  action,
+  onDismiss,
+  strip,
+  children,
+}: Props) {
   const theme = useTheme()
+  const gutters = useGutters(0)
   const colors = { backgroundColor: tint(theme, tone), borderColor: theme.fill[tone] }
   return (
-    <Row role={tone === 'red' ? 'alert' : 'status'} style={[styles.banner, onDismiss && styles.dismissable, colors]}>
-      <Icon name={icon} color={tone} />
-      <View style={styles.words}>
-        {!!title && (
-          <Text variant="strong" color={tone}>
-            {title}
-          </Text>
-        )}
-        {!!message && <Text>{message}</Text>}
-        {children}
-      </View>
-      {action && <Button small tone={tone} {...action} style={styles.action} />}
-      {onDismiss && <IconButton icon="close" label="Dismiss" color="supporting" onPress={onDismiss} />}
-    </Row>
+    <View role={tone === 'red' ? 'alert' : 'status'} style={[strip ? [styles.strip, gutters] : styles.banner, colors]}>
+      <Row style={[styles.content, onDismiss && styles.dismissable]}>
+        <Icon name={icon} color={tone} />
+        <View style={styles.words}>
+          {!!title && (
+            <Text variant="strong" color={tone}>
+              {title}
+            </Text>
+          )}
+          {!!message && <Text>{message}</Text>}
+          {children}
+        </View>
+        {action && <Button small tone={tone} {...action} style={styles.action} />}
+        {onDismiss && <IconButton icon="close" label="Dismiss" color="supporting" onPress={onDismiss} />}
+      </Row>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACE.gutter, borderWidth: 1, borderRadius: RADIUS.strip },
+  banner: { borderWidth: 1, borderRadius: RADIUS.strip },
+  strip: { borderBottomWidth: StyleSheet.hairlineWidth },
+  content: { paddingHorizontal: SPACE.gutter },
   dismissable: { paddingRight: 0 },
   words: { flex: 1, gap: 2, paddingVertical: 10 },
   action: { maxWidth: '40%' },

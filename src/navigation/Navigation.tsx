@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
+import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { useTheme } from '@/components/useTheme'
 import { useActiveServerId } from './useActiveServerId'
 
@@ -25,6 +26,7 @@ export default function Navigation({ children }: Props) {
   return (
     <NavigationContainer
       ref={navigation}
+      onReady={hideSplashScreen}
       theme={theme}
       initialState={hasServer ? AT_DASHBOARD : AT_LIST}
       documentTitle={{ enabled: false }}

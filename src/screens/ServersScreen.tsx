@@ -1,28 +1,58 @@
-import { ScrollView } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/Button'
+import { deferred } from '@/components/deferred'
 import EmptyState from '@/components/EmptyState'
+import StorageProblems from '@/components/header/StorageProblems'
 import IconButton from '@/components/IconButton'
-import LinkCard from '@/components/LinkCard'
-import { usePagePadding } from '@/components/usePagePadding'
+import Row from '@/components/Row'
+import Text from '@/components/Text'
+import { useGutters } from '@/components/usePagePadding'
+import { SPACE } from '@/lib/theme'
 import type { ScreenProps } from '@/navigation/routes'
 import { openServerForm } from '@/stores/serverFormStore'
 import { useServersStore } from '@/stores/serversStore'
 import { selectServer } from '@/stores/sessionStore'
 
+const ServerList = deferred(() => import('@/components/servers/ServerList'))
+
 export default function ServersScreen({ navigation }: ScreenProps<'Servers'>) {
-  const servers = useServersStore((state) => state.servers)
-  const open = (id: string) => {
-    void selectServer(id)
+  const isEmpty = useServersStore((state) => state.servers.length === 0)
+  const gutters = useGutters(SPACE.form)
+  const { top } = useSafeAreaInsets()
+  const open = (serverId: string) => {
+    void selectServer(serverId)
     navigation.navigate('Tabs')
   }
   return (
-    <ScrollView contentContainerStyle={usePagePadding()}>
-      <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
-      {servers.map(({ id, name, host }) => (
-        <LinkCard key={id} icon="server" title={name} hint={host} onPress={() => open(id)} />
-      ))}
-      {servers.length === 0 && <EmptyState icon="server" title="No servers yet" />}
-      <Button variant="filled" label="Add" onPress={() => openServerForm()} />
-    </ScrollView>
+    <View style={[styles.fill, { paddingTop: top }]}>
+      <Row style={[styles.heading, gutters]}>
+        <Text role="heading" variant="pageTitle" style={styles.fill}>
+          Servers
+        </Text>
+        {!isEmpty && <IconButton icon="plus" label="Add" onPress={() => openServerForm()} />}
+        <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+      </Row>
+      <StorageProblems />
+      {isEmpty ? (
+        <ScrollView contentContainerStyle={[styles.empty, gutters]}>
+          <EmptyState
+            icon="server"
+            title="No servers yet"
+            hint="Add your Unraid server with its address and an API key. The key is kept on this device only."
+          >
+            <Button variant="filled" icon="plus" label="Add" onPress={() => openServerForm()} />
+          </EmptyState>
+        </ScrollView>
+      ) : (
+        <ServerList onOpen={open} />
+      )}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { columnGap: 0, paddingTop: SPACE.gutter, paddingBottom: 4 },
+  empty: { flexGrow: 1, paddingBottom: 64 },
+})

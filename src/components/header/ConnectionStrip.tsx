@@ -1,7 +1,13 @@
-import Banner from '@/components/Banner'
 import { useConnection } from '@/queries/server'
+import ConnectionNotice from './ConnectionNotice'
+import StorageProblems from './StorageProblems'
 
 export default function ConnectionStrip() {
   const failure = useConnection((state) => state.failure)
-  return failure ? <Banner tone="amber" message={failure.message} /> : null
+  return (
+    <>
+      {failure && <ConnectionNotice failure={failure} />}
+      <StorageProblems />
+    </>
+  )
 }
