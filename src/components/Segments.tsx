@@ -10,7 +10,7 @@ export interface ChoiceProps<T> {
   label: string
   options: readonly { value: T; label: string }[]
   value: T
-  onChange(value: T): void
+  onChange(value: NoInfer<T>): void
 }
 
 export default function Segments<T extends string | number>({ label, options, value, onChange }: ChoiceProps<T>) {
