@@ -35,6 +35,9 @@ export function updateSteps(targets: Named[], now: Named[], end?: { failure?: Fa
     if (!end && at === current) return { stage: isGone(target) ? 'recreating' : 'downloading' }
     if (isGone(target)) return { stage: 'failed', message: NOT_RECREATED }
     if (!end?.failure || at < current) return { stage: 'failed', message: NOT_UPDATED }
-    return { stage: 'failed', message: at > current && end.failure.kind === 'refusal' ? NOT_TRIED : end.failure.message }
+    return {
+      stage: 'failed',
+      message: at > current && end.failure.kind === 'refusal' ? NOT_TRIED : end.failure.message,
+    }
   })
 }

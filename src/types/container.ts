@@ -30,6 +30,9 @@ export interface ContainerStats {
   memLimitB?: number
 }
 
+/** By container id. */
+export type StatsTable = ReadonlyMap<string, ContainerStats>
+
 export interface ContainerDetail {
   /** "8080 → 80/tcp" if published, else "443/tcp". */
   ports?: string[]

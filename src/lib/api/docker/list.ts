@@ -59,7 +59,9 @@ export function readContainers(link: ServerLink, known?: Container[] | null): Pr
 }
 
 /** A fifth of the list's size: enough to tell whether any container is in trouble. */
-export function readContainerStatuses(link: ServerLink): Promise<Result<(ContainerStatus & { name: string })[] | null>> {
+export function readContainerStatuses(
+  link: ServerLink,
+): Promise<Result<(ContainerStatus & { name: string })[] | null>> {
   return nullIfOff(async () => {
     const { containers } = (await send(link, STATUSES)).docker
     return containers.map((row) => ({ name: row.names, ...statusOf(row), age: undefined }))

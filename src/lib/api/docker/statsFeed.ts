@@ -1,4 +1,4 @@
-import type { ContainerStats } from '@/types/container'
+import type { ContainerStats, StatsTable } from '@/types/container'
 import type { Unsubscribe } from '@/types/net'
 import type { StatsListener } from './stats'
 
@@ -8,9 +8,6 @@ const BATCH_MS = 1000
 const SILENCE_MS = 6000
 /** The API starts `docker stats` afresh only once it has seen its last subscriber leave. */
 const RESUBSCRIBE_MS = 500
-
-/** By container id. */
-export type StatsTable = ReadonlyMap<string, ContainerStats>
 
 /** Gathers single frames into tables. Figures that stop coming are dropped, and a silent source is opened again. */
 export function followStats(open: (listener: StatsListener) => Unsubscribe, show: (table: StatsTable) => void) {

@@ -1,0 +1,79 @@
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+import Button from '@/components/Button'
+import CountBadge from '@/components/CountBadge'
+import FactStrip from '@/components/FactStrip'
+import Row from '@/components/Row'
+import Text from '@/components/Text'
+import { validActions } from '@/lib/actionRules'
+import { batchCommand } from '@/lib/containerList'
+import { counted } from '@/lib/format'
+import { runOnAll, updateAll } from '@/queries/containerBatches'
+import { useAnswering, useServerId } from '@/queries/server'
+import { confirm } from '@/stores/confirmStore'
+import { useBatchStore } from '@/stores/containerBatchStore'
+import type { Container } from '@/types/container'
+import BatchBanner from './BatchBanner'
+
+interface Props {
+  containers: Container[]
+  outdated: Container[]
+}
+
+/** What acts on every container at once, whatever the search and the filter show. */
+export default memo(function BatchControls({ containers, outdated }: Props) {
+  const serverId = useServerId()
+  const batch = useBatchStore((all) => all[serverId])
+  const isFree = useAnswering() && (!batch || !!batch.ended)
+  const startable = containers.filter((container) => batchCommand('start', container))
+  const stoppable = containers.filter((container) => batchCommand('stop', container))
+  const updatable = outdated.filter(({ state }) => validActions('container', state).includes('update'))
+
+  const askToStop = async () => {
+    const title = `Stop ${counted(stoppable.length, 'container')}?`
+    const message = 'Every running container stops, one after another, and so does whatever it serves.'
+    if (await confirm({ title, message, confirmLabel: 'Stop All', destructive: true })) {
+      await runOnAll(serverId, 'stop', stoppable)
+    }
+  }
+  const askToUpdate = async () => {
+    const title = `Update ${counted(updatable.length, 'container')}?`
+    const message = 'Each gets its new image in turn, and restarts if it was running. This can take several minutes.'
+    if (await confirm({ title, message, confirmLabel: 'Update All' })) await updateAll(serverId, updatable)
+  }
+
+  return (
+    <>
+      <Row wrap>
+        <Row style={styles.title}>
+          <Text role="heading" variant="title">
+            Containers
+          </Text>
+          <CountBadge count={containers.length} />
+        </Row>
+        <Row>
+          <Button
+            small
+            tone="green"
+            label="Start All"
+            disabled={!isFree || startable.length === 0}
+            onPress={() => runOnAll(serverId, 'start', startable)}
+          />
+          <Button small tone="red" label="Stop All" disabled={!isFree || stoppable.length === 0} onPress={askToStop} />
+        </Row>
+      </Row>
+      {batch && <BatchBanner batch={batch} />}
+      {updatable.length > 0 && (batch?.kind !== 'update' || batch.ended) && (
+        <FactStrip
+          icon="update"
+          label={`${counted(updatable.length, 'update')} ready`}
+          trailing={<Button small label="Update All" disabled={!isFree} onPress={askToUpdate} />}
+        />
+      )}
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1 },
+})

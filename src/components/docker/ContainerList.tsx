@@ -1,0 +1,91 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { ListRenderItem } from '@shopify/flash-list'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import NeedsSsh from '@/components/ssh/NeedsSsh'
+import ScreenList from '@/components/ScreenList'
+import { arrangeContainers, isUp, type ListChoices, type ListItem } from '@/lib/containerList'
+import { hasUpdate, type UpdateTable } from '@/lib/containerUpdates'
+import { API_SINCE } from '@/lib/features'
+import { SPACE } from '@/lib/theme'
+import { useLacksExtras } from '@/queries/containers'
+import { useRanking, useStatsFeed } from '@/queries/containerStats'
+import { useServerId } from '@/queries/server'
+import { useFavouritesStore } from '@/stores/favouritesStore'
+import type { Container } from '@/types/container'
+import BatchControls from './BatchControls'
+import ContainerRow from './ContainerRow'
+import GroupRow from './GroupRow'
+import ListControls from './ListControls'
+
+const EXTRAS_NOTE = `Stats, pause and updates need SSH, or Unraid API ${API_SINCE.dockerExtras}.`
+const EVERYTHING: ListChoices = { search: '', filter: 'all', sort: 'name' }
+
+const keyOf = (item: ListItem) => ('group' in item ? `${item.group}/${item.title}` : item.name)
+const typeOf = (item: ListItem) => ('group' in item ? 'heading' : 'container')
+
+interface Props {
+  containers: Container[]
+  updates: UpdateTable | undefined
+  /** Above everything else. */
+  notice: ReactNode
+  onOpen(name: string): void
+}
+
+export default function ContainerList({ containers, updates, notice, onOpen }: Props) {
+  const serverId = useServerId()
+  const lacksExtras = useLacksExtras()
+  const [choices, setChoices] = useState(EVERYTHING)
+  const byLoad = choices.sort !== 'name'
+  const favourites = useFavouritesStore((all) => all[serverId])
+  const ranking = useRanking(byLoad)
+  useStatsFeed(containers.some(isUp))
+
+  const items = useMemo(
+    () => arrangeContainers(containers, choices, { favourites, updates, ranking }),
+    [containers, choices, favourites, updates, ranking],
+  )
+  const outdated = useMemo(() => containers.filter((container) => hasUpdate(container, updates)), [containers, updates])
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item, index }) =>
+      'group' in item ? (
+        <GroupRow {...item} />
+      ) : (
+        <ContainerRow
+          container={item}
+          hasUpdate={!!hasUpdate(item, updates)}
+          rank={byLoad ? index : undefined}
+          onOpen={onOpen}
+        />
+      ),
+    [updates, byLoad, onOpen],
+  )
+  const idle = { paused: !containers.some(({ state }) => state === 'paused'), updates: outdated.length === 0 }
+
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {notice}
+          <BatchControls containers={containers} outdated={outdated} />
+          {lacksExtras && <NeedsSsh what={EXTRAS_NOTE} />}
+          <ListControls choices={choices} idle={idle} canSort={!lacksExtras} onChange={setChoices} />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState icon="search" title="No containers match">
+          <Button label="Show all" onPress={() => setChoices({ ...EVERYTHING, sort: choices.sort })} />
+        </EmptyState>
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.row, marginTop: -SPACE.inline, marginBottom: SPACE.row },
+})

@@ -1,0 +1,73 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import Row from '@/components/Row'
+import SearchField from '@/components/SearchField'
+import Segments from '@/components/Segments'
+import UnderlinedTabs from '@/components/UnderlinedTabs'
+import type { ContainerFilter, ListChoices } from '@/lib/containerList'
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'running', label: 'Running' },
+  { value: 'paused', label: 'Paused' },
+  { value: 'stopped', label: 'Stopped' },
+  { value: 'updates', label: 'Updates' },
+] as const
+const SORTS = [
+  { value: 'name', label: 'Name' },
+  { value: 'cpu', label: 'CPU' },
+  { value: 'memory', label: 'Memory' },
+] as const
+
+interface Props {
+  choices: ListChoices
+  /** Filters that would show nothing, and are left out unless chosen. */
+  idle: Partial<Record<ContainerFilter, boolean>>
+  canSort: boolean
+  onChange(choices: ListChoices): void
+}
+
+export default function ListControls({ choices, idle, canSort, onChange }: Props) {
+  const [sorting, setSorting] = useState(false)
+  const toggleSorting = () => {
+    setSorting(!sorting)
+    onChange({ ...choices, sort: 'name' })
+  }
+  return (
+    <View>
+      <Row style={styles.line}>
+        <View style={styles.search}>
+          <SearchField
+            label="Search containers"
+            value={choices.search}
+            onChangeText={(search) => onChange({ ...choices, search })}
+          />
+        </View>
+        {canSort && <IconButton icon="sort" label="Sort" on={sorting} onPress={toggleSorting} />}
+      </Row>
+      {canSort && sorting && (
+        <View style={styles.sorts}>
+          <Segments
+            label="Sort by"
+            options={SORTS}
+            value={choices.sort}
+            onChange={(sort) => onChange({ ...choices, sort })}
+          />
+        </View>
+      )}
+      <UnderlinedTabs
+        label="Show"
+        options={FILTERS.filter(({ value }) => !idle[value] || value === choices.filter)}
+        value={choices.filter}
+        onChange={(filter) => onChange({ ...choices, filter })}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: 4 },
+  search: { flex: 1 },
+  sorts: { marginTop: 8 },
+})
