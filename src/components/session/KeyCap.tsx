@@ -7,6 +7,7 @@ import { useTheme } from '@/components/useTheme'
 import type { IconName } from '@/icons'
 import { services } from '@/lib/services'
 import { RADIUS } from '@/lib/theme'
+import { keepFocus } from './keepFocus'
 
 const REPEAT_DELAY_MS = 350
 const REPEAT_EVERY_MS = 60
@@ -44,8 +45,7 @@ export default function KeyCap({ label, icon, name = label, latched, repeats, di
       aria-label={name}
       aria-checked={latched}
       disabled={disabled}
-      // The focus, and the keyboard with it, stays where it is.
-      onPointerDown={(event) => event.preventDefault()}
+      onPointerDown={keepFocus}
       onPress={() => {
         services().haptic('tap')
         onPress()
