@@ -1,8 +1,8 @@
 import * as z from 'zod/mini'
 import type { Settings } from '@/types/settings'
+import { TERMINAL_FONT_SIZE } from './terminalFont'
 
 export const POLL_SECONDS = { least: 2, most: 30 }
-export const TERMINAL_FONT_SIZE = { least: 8, most: 24 }
 
 const between = ({ least, most }: typeof POLL_SECONDS) => z.int().check(z.gte(least), z.lte(most))
 
