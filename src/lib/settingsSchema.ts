@@ -23,3 +23,5 @@ export const DEFAULT_SETTINGS: Settings = {
   appLock: false,
   terminalFontSize: 13,
 }
+
+export const THEME_NAMES: Record<Settings['theme'], string> = { light: 'Light', dark: 'Dark', system: 'System' }

@@ -1,9 +1,12 @@
+import { attempt } from '@/lib/failure'
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settingsSchema'
+import { readRecord, type RecordFormat } from '@/lib/storage/record'
 import type { Settings } from '@/types/settings'
 import { createSavedStore } from './savedStore'
 
-export const useSettingsStore = createSavedStore<Settings>(
-  'settings',
-  { label: 'the settings', schema: settingsSchema },
-  DEFAULT_SETTINGS,
-)
+const NAME = 'settings'
+const FORMAT: RecordFormat<Settings> = { label: 'the settings', schema: settingsSchema }
+
+export const useSettingsStore = createSavedStore(NAME, FORMAT, DEFAULT_SETTINGS)
+
+export const canReadSettings = async (): Promise<boolean> => (await attempt(() => readRecord(NAME, FORMAT))).ok

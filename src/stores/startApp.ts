@@ -4,11 +4,13 @@ import { onSecretsChange } from '@/lib/storage/vault'
 import type { Unsubscribe } from '@/types/net'
 import type { Services } from '@/types/services'
 import { connections, followServers, showLastKnown } from './connectionStore'
+import { keepLocked } from './lockStore'
 import { loadSavedStores } from './savedStore'
 import { loadServers, useServersStore } from './serversStore'
 import { useActiveServerStore, useSessionStore } from './sessionStore'
-import { useSettingsStore } from './settingsStore'
+import { canReadSettings, useSettingsStore } from './settingsStore'
 import { readOrReport } from './storageStore'
+import { keepInSync } from './syncStore'
 
 /** Reads what is stored, then keeps the connections in step with the servers, the network and the foreground. */
 export async function startApp(services: Services): Promise<Unsubscribe> {
@@ -16,7 +18,14 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
   const stores = [useServersStore, useActiveServerStore, useSessionStore]
   const { getState: settings } = useSettingsStore
   const pollSeconds = () => settings().pollSeconds
-  await Promise.all([readOrReport(clearEarlierInstall), loadServers(), loadSavedStores()])
+  const [settingsReadable] = await Promise.all([
+    canReadSettings(),
+    readOrReport(clearEarlierInstall),
+    loadServers(),
+    loadSavedStores(),
+  ])
+  // Settings that cannot be read may have had the lock on.
+  if (!settingsReadable) useSettingsStore.setState({ appLock: true })
 
   let liveId: string | undefined
   const reconcile = () => {
@@ -35,6 +44,8 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
     ...stores.map((store) => store.subscribe(reconcile)),
     services.network.onChange(() => connections.forEach((connection) => connection.reconnect())),
     onSecretsChange((serverId, names) => void connections.get(serverId)?.secretsChanged(names)),
+    keepLocked(),
+    keepInSync(),
   ]
   useSessionStore.setState({ ready: true })
   return () => {

@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react'
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native'
+import Banner from '@/components/Banner'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import { usePagePadding } from '@/components/usePagePadding'
+import { useTheme } from '@/components/useTheme'
+import { deleteLocalData } from '@/stores/deleteLocalData'
+import { unlock, useLockStore } from '@/stores/lockStore'
+import { useSessionStore } from '@/stores/sessionStore'
+import type { Result } from '@/types/result'
+
+/** Android's back leaves Belfry, and closes nothing behind the lock. */
+function leaveOnBack() {
+  if (Platform.OS !== 'android') return
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp()
+    return true
+  })
+  return () => listener.remove()
+}
+
+export default function LockScreen() {
+  const { page } = useTheme()
+  const padding = usePagePadding()
+  const foreground = useSessionStore((state) => state.foreground)
+  const asked = useLockStore((state) => state.asked)
+  const [isStuck, setStuck] = useState(false)
+  const [deletion, setDeletion] = useState<Result<void>>()
+  useEffect(() => leaveOnBack(), [])
+  useEffect(() => {
+    if (foreground && !asked) void unlock()
+  }, [foreground, asked])
+
+  return (
+    <View role="dialog" aria-modal aria-label="App lock" style={[StyleSheet.absoluteFill, { backgroundColor: page }]}>
+      {/* Only taking the focus gets the keyboard away from a terminal's web view. */}
+      <TextInput
+        aria-hidden
+        autoFocus
+        tabIndex={-1}
+        showSoftInputOnFocus={false}
+        onFocus={Keyboard.dismiss}
+        style={styles.unseen}
+      />
+      <ScrollView contentContainerStyle={[padding, styles.content]}>
+        {isStuck ? (
+          <EmptyState
+            icon="trash"
+            title="Start afresh?"
+            hint="The only other way in is to delete every server, API key and password that Belfry keeps on this device. The cloud copy and your other devices are not touched."
+          >
+            <Button
+              variant="filled"
+              tone="red"
+              label="Delete all local data"
+              onPress={() => deleteLocalData().then(setDeletion)}
+            />
+            <Button variant="bare" label="Cancel" onPress={() => setStuck(false)} />
+          </EmptyState>
+        ) : (
+          <EmptyState icon="lock" title="Belfry is locked" hint="Unlock it with your face, fingerprint or passcode.">
+            <Button variant="filled" label="Unlock" onPress={unlock} />
+            <Button variant="bare" tone="grey" label="Cannot unlock?" onPress={() => setStuck(true)} />
+          </EmptyState>
+        )}
+        {deletion?.ok === false && <Banner tone="red" message={deletion.failure.message} />}
+      </ScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+})
