@@ -12,7 +12,7 @@ import { vmsQuery } from './vms'
 
 export type VmAction = ActionName<'vm'>
 
-export const SHUTTING_DOWN = 'Shutting down…'
+const SHUTTING_DOWN = 'Shutting down…'
 
 const EFFECTS: Record<VmAction, { label: string; leadsTo?: VmState }> = {
   start: { label: 'Starting…', leadsTo: 'running' },

@@ -24,6 +24,6 @@ export interface VmDetails {
 /** Where a VM's screen is to be had just now. */
 export type VmScreen =
   /** `endpoint` is as the server itself would dial it. With `serverOnly`, nobody else can. */
-  | { kind: 'vnc'; endpoint: Endpoint; serverOnly: boolean }
+  | { kind: 'vnc'; endpoint: Endpoint; serverOnly: boolean; keymap?: string }
   /** `noPort`: VNC is on a Unix socket, or listens nowhere. */
   | { kind: 'notRunning' | 'spice' | 'noPort' | 'none' }

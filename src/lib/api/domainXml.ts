@@ -2,6 +2,7 @@ import { XMLParser } from 'fast-xml-parser'
 import * as z from 'zod/mini'
 import { fail } from '@/lib/failure'
 import type { OsType, VmDetails, VmScreen } from '@/types/vm'
+import { maybe, readable } from './lenient'
 
 const REPEATED_TAGS = ['domain', 'graphics', 'arg']
 
@@ -17,8 +18,7 @@ const parser = new XMLParser({
   isArray: (tag) => REPEATED_TAGS.includes(tag),
 })
 
-/** A part that is absent or odd is left out, and spoils nothing else. */
-const part = <Shape extends z.core.$ZodShape>(shape: Shape) => z.catch(z.optional(z.object(shape)), undefined)
+const part = <Shape extends z.core.$ZodShape>(shape: Shape) => maybe(z.object(shape))
 const word = z.optional(z.string())
 const count = z.pipe(z.string().check(z.regex(/^[1-9]\d{0,11}$/)), z.transform(Number))
 
@@ -35,9 +35,9 @@ const domainSchema = z.object({
     libosinfo: part({ os: part({ $id: word }) }),
   }),
   commandline: part({ arg: z.array(z.object({ $value: word })) }),
-  devices: part({ graphics: z.array(z.object({ $type: word, $port: word, $listen: word })) }),
+  devices: part({ graphics: z.array(z.object({ $type: word, $port: word, $listen: word, $keymap: word })) }),
 })
-const dumpSchema = z.object({ domain: z.catch(z.array(z.catch(z.nullable(domainSchema), null)), []) })
+const dumpSchema = z.object({ domain: z.optional(readable(domainSchema)) })
 
 type Domain = z.infer<typeof domainSchema>
 
@@ -56,7 +56,8 @@ function osTypeOf({ metadata, commandline }: Domain): OsType {
 }
 
 function detailsOf(domain: Domain): VmDetails {
-  const memoryKiB = (domain.currentMemory ?? domain.memory)?.text
+  // As on Unraid's own VM page: what a running guest has now, and the most that a stopped one may have.
+  const memoryKiB = ((domain.$id && domain.currentMemory) || domain.memory)?.text
   return {
     osType: osTypeOf(domain),
     vcpus: domain.vcpu?.$current ?? domain.vcpu?.text,
@@ -73,13 +74,14 @@ function screenOf({ $id, devices }: Domain): VmScreen {
   if (!Number.isInteger(port) || port < 1 || port > 65535) return { kind: 'noPort' }
   const listen = vnc.$listen || '127.0.0.1'
   const host = listen === '0.0.0.0' ? '127.0.0.1' : listen === '::' ? '::1' : listen
-  return { kind: 'vnc', endpoint: { host, port }, serverOnly: /^(127\.|::1$|localhost$)/.test(listen) }
+  const serverOnly = /^(127\.|::1$|localhost$)/.test(listen)
+  return { kind: 'vnc', endpoint: { host, port }, serverOnly, keymap: vnc.$keymap }
 }
 
 /** Reads what any number of `virsh dumpxml` commands printed, one after another. */
 export function parseDomains(xml: string): { id: string; details: VmDetails; screen: VmScreen }[] {
   try {
-    const domains = dumpSchema.parse(parser.parse(xml)).domain.filter((domain) => domain !== null)
+    const domains = dumpSchema.parse(parser.parse(xml)).domain ?? []
     return domains.map((domain) => ({ id: domain.uuid.text, details: detailsOf(domain), screen: screenOf(domain) }))
   } catch {
     fail({ kind: 'badReply' }, 'libvirt described its VMs in a way that Belfry cannot read.')

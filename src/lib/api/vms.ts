@@ -4,6 +4,7 @@ import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { Vm } from '@/types/vm'
 import { rawId } from './ids'
+import { maybe, readable } from './lenient'
 import { defineOperation } from './operation'
 import { send } from './request'
 
@@ -20,12 +21,12 @@ const STATES = new Map<unknown, Pick<Vm, 'state' | 'phase'>>([
   ['CRASHED', { state: 'crashed' }],
 ])
 
-const domainSchema = z.object({ id: z.string(), name: z.nullish(z.string()), state: z.nullish(z.string()) })
+const domainSchema = z.object({ id: z.string(), name: maybe(z.string()), state: maybe(z.string()) })
 
 const LIST = defineOperation({
   document: '{ vms { domains { id name state } } }',
   permission: 'VMS: READ_ANY',
-  reply: z.object({ vms: z.object({ domains: z.array(z.catch(z.nullable(domainSchema), null)) }) }),
+  reply: z.object({ vms: z.object({ domains: readable(domainSchema) }) }),
 })
 
 const change = (field: string) =>
@@ -53,7 +54,7 @@ export async function readVms(link: ServerLink): Promise<Result<Vm[] | null>> {
   const result = await attempt(async () => {
     const { domains } = (await send(link, LIST)).vms
     const order = new Intl.Collator('en', { numeric: true })
-    return domains.flatMap((domain) => (domain ? toVm(domain) : [])).sort((a, b) => order.compare(a.name, b.name))
+    return domains.map(toVm).sort((a, b) => order.compare(a.name, b.name))
   })
   return !result.ok && result.failure.message.includes(SERVICE_OFF_TEXT) ? { ok: true, value: null } : result
 }

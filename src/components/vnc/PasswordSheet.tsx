@@ -1,0 +1,35 @@
+import { useState } from 'react'
+import Field from '@/components/Field'
+import Sheet from '@/components/Sheet'
+import SwitchRow from '@/components/SwitchRow'
+import type { VncState } from '@/types/vnc'
+
+const WRONG = { typed: 'Wrong password. Try again.', saved: 'The saved password no longer works.' }
+
+interface Props {
+  asked: VncState & { step: 'askPassword' }
+  onSubmit(password: string, save: boolean): void
+  onCancel(): void
+}
+
+export default function PasswordSheet({ asked, onSubmit, onCancel }: Props) {
+  const [password, setPassword] = useState('')
+  const [save, setSave] = useState(asked.save)
+  const submit = () => password && onSubmit(password, save)
+  return (
+    <Sheet title="VNC password" onClose={onCancel} submit={{ label: 'Connect', onPress: submit, disabled: !password }}>
+      <Field
+        secret
+        autoFocus
+        label="Password"
+        hint="The VM Console Password set in Unraid, not the guest's own login."
+        error={asked.wrong && !password ? WRONG[asked.wrong] : undefined}
+        value={password}
+        onChangeText={(text) => setPassword(text.replace(/[\r\n]/g, ''))}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <SwitchRow label="Save password" hint="Kept in this device's secure store." value={save} onChange={setSave} />
+    </Sheet>
+  )
+}
