@@ -15,3 +15,10 @@ export interface PowerStatus {
   /** `unavailable`: user shares are off, or there is no pool to move to or from. */
   mover: 'idle' | 'running' | 'unavailable'
 }
+
+/** What only the server's state file tells of a stopped array. */
+export interface StartChecks {
+  obstacle?: StartObstacle
+  /** Missing when no disk is encrypted. */
+  key?: 'present' | 'missing' | 'wrong'
+}

@@ -15,7 +15,8 @@ const SLOT_LINES = '^(\\[|type=|idSb="[^"]|sizeSb="[1-9]|status="DISK_NP_|spundo
 const READS = {
   slots: sh`grep -E ${SLOT_LINES} ${DISKS_INI}`,
   unassigned: sh`cat ${`${STATE_DIR}/devs.ini`}`,
-  verdicts: sh`cd ${SMART_DIR} && grep -H -E '^SMART (overall-health|Health Status)' *`,
+  // With a second file, grep names the file of each line even on a server with one disk.
+  verdicts: sh`cd ${SMART_DIR} && grep -E '^SMART (overall-health|Health Status)' * /dev/null`,
 }
 
 const ROLES = new Map<string | undefined, DiskRole>([
