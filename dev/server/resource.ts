@@ -37,14 +37,17 @@ export type Resolvers = Record<string, Record<string, (parent: never, args: neve
 /** By field of Subscription. `emit` takes the field's value. */
 export type Subscriptions = Record<string, (emit: (value: unknown) => void, args: never) => Unsubscribe>
 
+type Since = (apiVersion: string) => boolean
+type Permissions = Record<string, string | undefined>
+
 /** One part of the fake server. Its state is `server.state[name]`. */
 export interface Resource<State> {
   /** `size` is 1 for a usual server, and 10 for one ten times as large. */
   create(seed: { random: Random; size: number }): State
   /** Our own SDL for one API version. Types of one name are merged, so any resource may add to `type Query` or `type Vars`. */
-  typeDefs?(since: (apiVersion: string) => boolean): string
+  typeDefs?(since: Since): string
   /** Such as `{ 'Query.docker': 'DOCKER: READ_ANY' }`. A root field with no entry needs any valid key. */
-  permissions?: Record<string, string>
+  permissions?: Permissions | ((since: Since) => Permissions)
   resolvers?(server: Unraid): Resolvers
   subscriptions?(server: Unraid): Subscriptions
   /** By name, or by absolute path, which answers to its base name too. */

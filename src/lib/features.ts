@@ -3,11 +3,12 @@ import { compareVersions } from 'compare-versions'
 /** The first API release that has each thing in working order. */
 export const API_SINCE = {
   belfry: '4.25.3',
+  cpuTemperature: '4.26.0',
   upsRuntimeInSeconds: '4.28.0',
-  cpuTemperature: '4.29.2',
   /** Container pause, logs, stats, icons, WebUI and updates. 4.29.0 had them too, and 4.29.1 withdrew them. */
   dockerExtras: '4.30.0',
   sensors: '4.30.0',
+  upsWatts: '4.30.0',
   assignableDisks: '4.30.0',
   networkRates: '4.35.0',
   parityControl: '4.35.0',

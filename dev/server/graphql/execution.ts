@@ -31,7 +31,8 @@ function wiringOf(server: Unraid) {
       resolvers[type] = { ...resolvers[type], ...fields }
     }
     Object.assign(subscriptions, resource.subscriptions?.(server))
-    Object.assign(permissions, resource.permissions)
+    const needed = resource.permissions
+    Object.assign(permissions, typeof needed === 'function' ? needed((version) => server.since(version)) : needed)
   }
   return { resolvers, subscriptions, permissions }
 }

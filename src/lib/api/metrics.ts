@@ -50,7 +50,7 @@ const fromMemory = (memory: z.infer<typeof memorySchema> | null): MetricSample =
   ramTotalB: memory?.total,
 })
 
-function fromNetwork(interfaces: z.infer<typeof networkSchema>): MetricSample {
+export function fromNetwork(interfaces: z.infer<typeof networkSchema>): MetricSample {
   const present = LAN_INTERFACES.flatMap((name) => interfaces.filter((entry) => entry.name === name))
   // A server on Wi-Fi still lists its unplugged wired interface.
   const lan = present.find((entry) => entry.rxSec + entry.txSec > 0) ?? present[0]
