@@ -152,8 +152,7 @@ describe('SSH', () => {
   test('forwards to loopback, unless that is forbidden', async () => {
     const target = createServer((socket) => socket.end('RFB'))
     await once(target.listen(0, server.host), 'listening')
-    const client = await logIn()
-    const dial = () => open(client, 'forwardOut', server.host, 0, server.host, target.address().port)
+    const dial = async () => open(await logIn(), 'forwardOut', server.host, 0, server.host, target.address().port)
     const channel = await dial()
     await until(() => channel.text === 'RFB')
     server.state.ssh.allowForwarding = false

@@ -69,9 +69,10 @@ export function serveSsh(server: Unraid, socket: Socket, hostKey: string, attemp
       const requests = accept().once('close', () => channels--)
       serveChannel(server, requests, socket)
     })
+    // With no listener, ssh2 answers "administratively prohibited". As in OpenSSH, the setting is read at login.
+    if (!server.state.ssh.allowForwarding) return
     client.on('tcpip', (accept, reject, target) => {
-      const isAllowed = server.state.ssh.allowForwarding && [LOOPBACK, 'localhost'].includes(target.destIP)
-      if (isAllowed) forward(accept, reject, target, socket)
+      if ([LOOPBACK, 'localhost'].includes(target.destIP)) forward(accept, reject, target, socket)
       else reject()
     })
   })

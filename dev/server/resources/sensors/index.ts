@@ -1,5 +1,6 @@
 import type { ProgramResult, Resource } from '../../resource'
 import type { Unraid } from '../../unraid'
+import { wakeDisks } from '../storage/slots'
 
 type Reading = [label: string, feature: string, value: number]
 
@@ -13,8 +14,8 @@ export interface SensorsState {
 const driverOf = (chip: string) => chip.split('-')[0]
 
 /** Every input counts as a temperature, fans and volts too, and reading them scans the disks. */
-function temperatures({ state }: Unraid) {
-  const { chips, unit } = state.sensors
+function temperatures(server: Unraid) {
+  const { chips, unit } = server.state.sensors
   const sensor = (id: string, name: string, value: number) => ({
     id,
     name,
@@ -23,7 +24,7 @@ function temperatures({ state }: Unraid) {
   const inputs = Object.entries(chips).flatMap(([chip, readings]) =>
     readings.map(([label, feature, value]) => sensor(`${chip}:${label}:${feature}_input`, `${chip} ${label}`, value)),
   )
-  state.diskWakeUps++
+  wakeDisks(server)
   return { sensors: [...inputs, sensor('disk:ZL2A41KQ', 'ST12000VN0008', 36)] }
 }
 
@@ -32,12 +33,12 @@ function packageTemperatures({ chips }: SensorsState): number[] {
   return packages.length > 0 ? packages.map(([, [first]]) => first?.[2] ?? -1) : [-1]
 }
 
-function printRaw({ state }: Unraid, patterns: string[]): ProgramResult {
+function printRaw(server: Unraid, patterns: string[]): ProgramResult {
   const isWanted = (chip: string) => patterns.length === 0 || patterns.includes(`${driverOf(chip)}-*`)
-  const chips = Object.entries(state.sensors.chips).filter(([chip]) => isWanted(chip))
+  const chips = Object.entries(server.state.sensors.chips).filter(([chip]) => isWanted(chip))
   if (chips.length === 0) return { stderr: 'Specified sensor(s) not found!\n', exitCode: 1 }
   // This driver asks the disk itself.
-  if (chips.some(([chip]) => driverOf(chip) === 'drivetemp')) state.diskWakeUps++
+  if (chips.some(([chip]) => driverOf(chip) === 'drivetemp')) wakeDisks(server)
   const print = ([label, feature, value]: Reading) =>
     `${label}:\n  ${feature}_input: ${value.toFixed(3)}\n  ${feature}_max: 80.000\n  ${feature}_alarm: 0.000\n`
   return chips.map(([chip, readings]) => `${chip}\n${readings.map(print).join('')}\n`).join('')

@@ -55,9 +55,9 @@ export function readCpuTemperature(link: ServerLink): Promise<Result<BoardSensor
 }
 
 /** Wakes every disk, so it is only for the owner to ask. */
-export function scanSensors(link: ServerLink): Promise<Result<BoardSensors>> {
+export function scanSensors(link: ServerLink): Promise<Result<BoardSensors & { readAt: number }>> {
   return attempt(async () => {
     const { temperature } = (await send(link, SCAN, undefined, SCAN_TIMEOUT_MS)).metrics
-    return toBoardSensors(temperature?.sensors.flatMap(toInput) ?? [])
+    return { ...toBoardSensors(temperature?.sensors.flatMap(toInput) ?? []), readAt: Date.now() }
   })
 }

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import { formatTemperature } from '@/lib/format'
+import { SPACE } from '@/lib/theme'
+import { useSettingsStore } from '@/stores/settingsStore'
+import type { BoardSensors } from '@/types/dashboard'
+
+interface Props {
+  sensors: BoardSensors
+  /** Said when there is no reading. */
+  empty: string
+}
+
+export default function SensorList({ sensors: { boardTemps, fans }, empty }: Props) {
+  const unit = useSettingsStore((settings) => settings.tempUnit)
+  const readings = [
+    ...boardTemps.map(({ label, c }) => ({ icon: 'thermometer' as const, label, value: formatTemperature(c, unit) })),
+    ...fans.map(({ label, rpm }) => ({ icon: 'fan' as const, label, value: rpm > 0 ? `${rpm} rpm` : 'Stopped' })),
+  ]
+  if (readings.length === 0) return <Text color="supporting">{empty}</Text>
+  return (
+    <View role="list" style={styles.grid}>
+      {readings.map(({ icon, label, value }, at) => (
+        <Card inner accessible role="listitem" aria-label={`${label}, ${value}`} key={at} style={styles.reading}>
+          <Icon name={icon} size={16} color="faint" />
+          <View style={styles.words}>
+            <Text variant="caption" color="faint" numberOfLines={2}>
+              {label}
+            </Text>
+            <Text variant="name">{value}</Text>
+          </View>
+        </Card>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.inline },
+  reading: { width: '49%', flexDirection: 'row', alignItems: 'center', gap: SPACE.row, padding: SPACE.row },
+  words: { flex: 1 },
+})
