@@ -14,6 +14,8 @@ export const API_SINCE = {
   parityControl: '4.35.0',
   containerRestart: '4.36.0',
   arrayDecryption: '4.36.0',
+  /** The UPS, and changes to notifications, need a permission too. */
+  fullPermissions: '4.37.4',
 } as const
 
 export type Feature = keyof typeof API_SINCE
