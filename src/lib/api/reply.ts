@@ -27,9 +27,6 @@ function failAuth(): never {
 function failWith(error: GraphqlError, permission: string): never {
   const message = error.message?.trim() ?? ''
   const code = error.extensions?.code
-  if (error.error?.message === 'Graphql is offline.') {
-    fail({ kind: 'apiStopped' }, 'The Unraid API is stopped. Run "unraid-api restart" on the server.')
-  }
   if (code === 'UNAUTHENTICATED' || AUTH_TEXT.test(message)) failAuth()
   if (code === 'FORBIDDEN' || message === FORBIDDEN_TEXT) {
     fail({ kind: 'forbidden' }, `The API key lacks the permission ${permission}.`)
@@ -52,6 +49,9 @@ export function resultIn({ status, location, body }: HttpReply): z.infer<typeof 
   }
   if (status === 401) failAuth()
   const result = resultSchema.safeParse(parseJson(body))
+  if (result.data?.errors?.[0]?.error?.message === 'Graphql is offline.') {
+    fail({ kind: 'apiStopped' }, 'The Unraid API is stopped. Run "unraid-api restart" on the server.')
+  }
   if (result.success) return result.data
   fail(
     { kind: 'notUnraid' },
