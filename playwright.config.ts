@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test'
 import { findProgram } from './test/support/findProgram'
 
-const port = process.env.PORT ?? '8090'
+const port = process.env.PORT ?? '8091'
 const baseURL = `http://127.0.0.1:${port}`
 
 export default defineConfig({
@@ -23,6 +23,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -1,10 +1,8 @@
 import { existsSync } from 'node:fs'
-import { createServer } from 'node:http'
 import { join } from 'node:path'
 import sirv from 'sirv'
-import { allowedHosts, attachBridge } from './bridge/bridge'
+import { serveApp, USUAL_APP_PORT } from './serveApp'
 
-const port = Number(process.env.PORT ?? 8090)
 const build = join(__dirname, 'dist')
 
 if (!existsSync(build)) {
@@ -12,6 +10,5 @@ if (!existsSync(build)) {
   process.exit(1)
 }
 
-const server = createServer(sirv(build, { dev: true, etag: true, single: true }))
-attachBridge(server, port, allowedHosts())
-server.listen(port, '127.0.0.1', () => console.log(`Belfry is at http://127.0.0.1:${port}`))
+const request = sirv(build, { dev: true, etag: true, single: true })
+void serveApp(Number(process.env.PORT ?? USUAL_APP_PORT), { request }).then((url) => console.log(`Belfry is at ${url}`))

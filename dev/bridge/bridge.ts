@@ -1,18 +1,12 @@
-import type { IncomingMessage, Server } from 'node:http'
-import { parseArgs } from 'node:util'
+import type { IncomingMessage } from 'node:http'
+import type { Duplex } from 'node:stream'
 import { createWebSocketStream, WebSocketServer, type WebSocket } from 'ws'
 import * as z from 'zod/mini'
 import { attempt } from '@/lib/failure'
 import { openSocket } from './openSocket'
-import { BRIDGE_PATH, SECURITIES, type Greeting } from './protocol'
+import { SECURITIES, type Greeting } from './protocol'
 
 const callSchema = z.object({ host: z.string(), port: z.coerce.number(), security: z.enum(SECURITIES) })
-
-/** The hosts named with --allow on the command line. */
-export function allowedHosts(): string[] {
-  const { values } = parseArgs({ options: { allow: { type: 'string', multiple: true, default: [] } } })
-  return values.allow.map((host) => host.toLowerCase())
-}
 
 async function relay(page: WebSocket, request: IncomingMessage, hosts: string[]): Promise<void> {
   const greet = (greeting: Greeting) => page.send(JSON.stringify(greeting))
@@ -37,14 +31,16 @@ async function relay(page: WebSocket, request: IncomingMessage, hosts: string[])
 }
 
 /**
- * Gives the app in a browser the TCP and TLS sockets that a phone has, one WebSocket for each. Only a page served
- * from this computer on `appPort` may use it.
+ * Gives the app in a browser the TCP and TLS sockets that a phone has, one WebSocket for each. Only a page that came
+ * from the same port of this computer may use it.
  */
-export function attachBridge(server: Server, appPort: number, hosts: string[]): void {
-  const origins = [`http://127.0.0.1:${appPort}`, `http://localhost:${appPort}`]
-  const verifyClient = ({ origin }: { origin: string }) => origins.includes(origin)
-  new WebSocketServer({ server, path: BRIDGE_PATH, verifyClient }).on('connection', (page, request) => {
-    page.on('error', () => page.terminate())
-    void relay(page, request, hosts)
-  })
+export function createBridge(allowedHosts: string[]) {
+  const verifyClient = ({ origin, req }: { origin: string; req: IncomingMessage }) =>
+    ['127.0.0.1', 'localhost'].some((host) => origin === `http://${host}:${req.socket.localPort}`)
+  const pages = new WebSocketServer({ noServer: true, verifyClient })
+  return (request: IncomingMessage, socket: Duplex, head: Buffer): void =>
+    pages.handleUpgrade(request, socket, head, (page) => {
+      page.on('error', () => page.terminate())
+      void relay(page, request, allowedHosts)
+    })
 }

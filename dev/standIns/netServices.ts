@@ -6,14 +6,11 @@ import { BRIDGE_PATH, type Dial, type Greeting } from '../bridge/protocol'
 import { dialledServices } from './dialledServices'
 import { network } from './network'
 
-// `npm run dev` runs the bridge beside Metro. `npm run preview` serves it with the page.
-const BRIDGE_HOST = process.env.EXPO_PUBLIC_BRIDGE_HOST ?? location.host
-
 const dialThroughBridge: Dial = ({ host, port }, security) =>
   new Promise((resolve, reject) => {
     if (!navigator.onLine) return reject(netError('noNetwork', { host, port }))
     const query = new URLSearchParams({ host, port: `${port}`, security })
-    const socket = new WebSocket(`ws://${BRIDGE_HOST}${BRIDGE_PATH}?${query}`)
+    const socket = new WebSocket(`ws://${location.host}${BRIDGE_PATH}?${query}`)
     const { stream, receive, end } = createByteStream({
       write: (bytes) => socket.readyState === WebSocket.OPEN && socket.send(bytes as Uint8Array<ArrayBuffer>),
       close() {

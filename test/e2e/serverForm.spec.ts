@@ -180,6 +180,7 @@ test('Test fills in the SSH port, and sends the password only to a trusted host 
   await expect(form.result()).toContainText('SSH works')
   await form.save()
   await goLive(page)
+  await app.tab('VMs')
   await expect.poll(() => server.commands.length).toBeGreaterThan(0)
 })
 

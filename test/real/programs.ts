@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import net from 'node:net'
 import { setTimeout as pause } from 'node:timers/promises'
 import { test } from '@playwright/test'
 import { findProgram } from '../support/findProgram'
+
+export { freePort, isListening } from '../../dev/ports'
 
 const START_TIMEOUT_MS = 60_000
 const STOP_TIMEOUT_MS = 15_000
@@ -14,22 +15,6 @@ export function requireProgram(name) {
   if (!path && process.env.CI) throw new Error(`${name} is not installed.`)
   test.skip(!path, `${name} is not installed.`)
   return path
-}
-
-export async function freePort() {
-  const server = net.createServer().listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  const { port } = server.address()
-  await once(server.close(), 'close')
-  return port
-}
-
-/** Whether something accepts connections on this loopback port, or on this Unix socket path. */
-export async function isListening(where) {
-  const socket = typeof where === 'number' ? net.connect(where, '127.0.0.1') : net.connect(where)
-  const connected = await once(socket, 'connect').then(Boolean, () => false)
-  socket.destroy()
-  return connected
 }
 
 /** Starts a program and waits until `ready()` holds. If it ends or stalls first, the error holds its output. */

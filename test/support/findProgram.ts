@@ -5,5 +5,5 @@ import { delimiter, join } from 'node:path'
 const FOLDERS = [...(process.env.PATH ?? '').split(delimiter), '/usr/local/sbin', '/usr/sbin', '/sbin']
 
 /** The full path of the first of these programs that is installed. */
-export const findProgram = (...names) =>
+export const findProgram = (...names: string[]) =>
   names.flatMap((name) => FOLDERS.map((folder) => join(folder, name))).find((path) => existsSync(path))

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import type { LayoutChangeEvent, ScrollView } from 'react-native'
+import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import Button from '@/components/Button'
@@ -25,6 +25,9 @@ import SshFields from './SshFields'
 import TestAnswer from './TestAnswer'
 import { useTestAndSave } from './useTestAndSave'
 
+/** From this height there is room to keep Test in view, even above a keyboard. */
+const TALL_WINDOW = 700
+
 const DISCARD = {
   title: 'Discard your changes?',
   message: 'What you entered here has not been saved.',
@@ -44,6 +47,7 @@ export default function ServerForm({ draft, startAtSsh }: Props) {
   const { isDirty, isSubmitted } = form.formState
   const { busy, reports, start } = useTestAndSave(form, draft)
   const [hostKey, setHostKey] = useState<HostKeyFailure>()
+  const isTall = useWindowDimensions().height >= TALL_WINDOW
   const scroll = useRef<ScrollView>(null)
 
   const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
@@ -61,12 +65,17 @@ export default function ServerForm({ draft, startAtSsh }: Props) {
     start('test')
   }
 
+  const testButton = (
+    <Button label="Test" busy={busy === 'test'} disabled={busy === 'save'} onPress={() => start('test')} />
+  )
+
   return (
     <>
       <Sheet
         title={saved ? 'Edit server' : 'Add server'}
         onClose={cancel}
         submit={{ label: 'Save', onPress: () => start('save'), busy: busy === 'save' }}
+        footer={isTall && testButton}
         scrollRef={scroll}
       >
         {saved && !isSubmitted && <KeyNotice serverId={saved.id} hasKey={!!stored.apiKey} />}
@@ -83,7 +92,7 @@ export default function ServerForm({ draft, startAtSsh }: Props) {
         <SshFields form={form} onLayout={startAtSsh && !isDirty && !isSubmitted ? bringIntoView : undefined} />
         <Divider />
         <MoreOptions form={form} />
-        <Button label="Test" busy={busy === 'test'} disabled={busy === 'save'} onPress={() => start('test')} />
+        {!isTall && testButton}
         {reports.length > 0 && (
           <TestAnswer reports={reports} named={form.getValues('away.inUse')} onOffer={take} onLayout={bringIntoView} />
         )}
