@@ -1,0 +1,75 @@
+import { useEffect } from 'react'
+import { readContainerStatuses } from '@/lib/api/docker/list'
+import { findingsIn, gapsIn, type Finding, type ServerFacts } from '@/lib/attention'
+import { withHostDisks } from '@/lib/diskRules'
+import { useSettingsStore } from '@/stores/settingsStore'
+import { restoreCache } from './cache'
+import { upsQuery } from './dashboard'
+import { NOTIFICATION_COUNTS } from './notifications/counts'
+import { parityHealthQuery } from './parity'
+import { useAnswering, useHasSsh, useServerId } from './server'
+import type { ServerQuery } from './serverQuery'
+import { fillLimitsQuery, hostDisksQuery, storageQuery } from './storage'
+import { useServerQuery, type QueryView } from './useServerQuery'
+import { vmsQuery } from './vms'
+
+// These reads go on for as long as the Dashboard is open, so they are slow. An alert is pushed at once all the same.
+const PACE = {
+  dashboard: { poll: 60_000 },
+  card: { poll: 120_000, staleMs: 15_000 },
+}
+
+/** Unlike a SMART verdict, these are soon out of date. */
+const NO_STATES = { unlisted: [], unmountable: [], asleep: [] }
+
+const containerStatusesQuery = { key: ['containerStatuses'], read: readContainerStatuses, poll: true, persist: true }
+
+interface Attention {
+  findings: Finding[]
+  /** What has not been checked. */
+  gaps: string[]
+  loading: boolean
+}
+
+/** A server's card opens no SSH connection: it goes by the SMART verdicts that were last read. */
+export function useAttention(where: keyof typeof PACE, now: number): Attention {
+  const serverId = useServerId()
+  const answering = useAnswering()
+  const hasSsh = useHasSsh()
+  const unit = useSettingsStore((settings) => settings.tempUnit)
+  useEffect(() => void restoreCache(serverId), [serverId])
+
+  const paced = <T>(query: ServerQuery<T>): ServerQuery<T> => ({ ...query, ...PACE[where] })
+  const asked = { enabled: answering }
+  const views = {
+    storage: useServerQuery(paced(storageQuery), asked),
+    host: useServerQuery(paced(hostDisksQuery), { enabled: answering && where === 'dashboard' }),
+    fillLimits: useServerQuery(fillLimitsQuery, asked),
+    parity: useServerQuery(paced(parityHealthQuery), asked),
+    containers: useServerQuery(paced(containerStatusesQuery), asked),
+    vms: useServerQuery(paced(vmsQuery), asked),
+    ups: useServerQuery(paced(upsQuery), asked),
+    counts: useServerQuery(paced(NOTIFICATION_COUNTS), asked),
+  }
+  const factsBy = (read: <T>(view: QueryView<T>) => T | undefined): ServerFacts => {
+    const storage = read(views.storage)
+    const host = hasSsh || !answering ? read(views.host) : undefined
+    return {
+      storage: storage && withHostDisks(storage, host && (where === 'card' ? { ...host, ...NO_STATES } : host)),
+      fillLimits: read(views.fillLimits),
+      parity: read(views.parity),
+      containers: read(views.containers),
+      vms: read(views.vms),
+      ups: read(views.ups),
+      unreadAlerts: read(views.counts)?.unreadAlerts,
+    }
+  }
+  // A read that has begun to fail still raises what it last found, but no longer vouches for anything.
+  const lastKnown = factsBy((view) => view.data)
+  const current = factsBy((view) => (view.failure ? undefined : view.data))
+  return {
+    findings: findingsIn(lastKnown, now, unit),
+    gaps: gapsIn(current),
+    loading: Object.values(views).some((view) => view.loading),
+  }
+}
