@@ -3,7 +3,16 @@ import { findingsIn, gapsIn } from './attention'
 const NOW = Date.parse('2027-01-07T12:00:00Z')
 const TB = 1e12
 const space = (usedPct) => ({ sizeB: TB, usedB: (TB * usedPct) / 100, freeB: TB - (TB * usedPct) / 100 })
-const DISK = { id: 'disk1', name: 'disk1', device: 'sdb', status: 'ok', smart: 'passed', tempC: 38, readErrors: 0, space: space(50) }
+const DISK = {
+  id: 'disk1',
+  name: 'disk1',
+  device: 'sdb',
+  status: 'ok',
+  smart: 'passed',
+  tempC: 38,
+  readErrors: 0,
+  space: space(50),
+}
 const withDisk = (change, more = {}) => ({
   storage: { arrayState: 'started', unnamedMissing: 0, disks: [{ ...DISK, ...change }], ...more },
 })
@@ -20,7 +29,8 @@ const HEALTHY = {
   unreadAlerts: 0,
 }
 
-const raised = (change) => findingsIn({ ...HEALTHY, ...change }, NOW, 'C').map(({ severity, title }) => `${severity}: ${title}`)
+const raised = (change) =>
+  findingsIn({ ...HEALTHY, ...change }, NOW, 'C').map(({ severity, title }) => `${severity}: ${title}`)
 
 test.each([
   ['a healthy server', {}],
@@ -28,7 +38,10 @@ test.each([
   ['an SSD at 59 °C', withDisk({ isSsd: true, tempC: 59 })],
   ['a disk at 50 °C', withDisk({ tempC: 50 })],
   ['a sleeping disk', withDisk({ tempC: undefined })],
-  ['a full disk within its own limits', withDisk({ space: space(97), fillLimits: { warningPct: 98, criticalPct: 99 } })],
+  [
+    'a full disk within its own limits',
+    withDisk({ space: space(97), fillLimits: { warningPct: 98, criticalPct: 99 } }),
+  ],
   ['a full disk with limits off', { ...withDisk({ space: space(99) }), fillLimits: { warningPct: 0, criticalPct: 0 } }],
 ])('%s raises nothing, and leaves no gap', (_case, change) => {
   expect(raised(change)).toEqual([])
@@ -66,6 +79,11 @@ test('puts the most severe first', () => {
 
 test('names all that it could not check', () => {
   expect(gapsIn({})).toEqual(['disks', 'fill limits', 'parity', 'containers', 'VMs', 'UPS', 'alerts'])
-  expect(gapsIn({ ...HEALTHY, ...withDisk({ smart: 'unknown' }), ups: { status: 'noContact' } })).toEqual(['SMART', 'UPS'])
-  expect(gapsIn({ ...HEALTHY, ...withDisk({}, { disks: [DISK, { ...DISK, smart: 'unknown' }] }) })).toEqual(['SMART on 1 disk'])
+  expect(gapsIn({ ...HEALTHY, ...withDisk({ smart: 'unknown' }), ups: { status: 'noContact' } })).toEqual([
+    'SMART',
+    'UPS',
+  ])
+  expect(gapsIn({ ...HEALTHY, ...withDisk({}, { disks: [DISK, { ...DISK, smart: 'unknown' }] }) })).toEqual([
+    'SMART on 1 disk',
+  ])
 })

@@ -10,9 +10,7 @@ import { isOverdue } from './parityRules'
 
 /** Where the owner can do something about a finding. */
 export type Place =
-  | { at: 'storage'; diskId?: string }
-  | { at: 'container'; name: string }
-  | { at: 'vms' | 'power' | 'notifications' }
+  { at: 'storage'; diskId?: string } | { at: 'container'; name: string } | { at: 'vms' | 'power' | 'notifications' }
 
 export interface Finding {
   /** Red: data or a service is being lost. Amber: it may come to that. */
@@ -67,9 +65,14 @@ function diskVerdicts(disk: Disk, limits: FillLimits | undefined, unit: TempUnit
   ]
 }
 
-function storageVerdicts({ arrayState, disks, unnamedMissing }: Storage, limits: FillLimits | undefined, unit: TempUnit) {
+function storageVerdicts(
+  { arrayState, disks, unnamedMissing }: Storage,
+  limits: FillLimits | undefined,
+  unit: TempUnit,
+) {
   return [
-    unnamedMissing > 0 && inStorage('red', `${counted(unnamedMissing, 'disk is', 'disks are')} missing`, FAULTS.missing?.[2]),
+    unnamedMissing > 0 &&
+      inStorage('red', `${counted(unnamedMissing, 'disk is', 'disks are')} missing`, FAULTS.missing?.[2]),
     ...disks.flatMap((disk) => diskVerdicts(disk, limits, unit)),
     arrayState === 'stopped' && inPower('amber', 'The array is stopped', 'Shares, containers and VMs are unavailable.'),
   ]
@@ -84,7 +87,10 @@ function parityVerdicts(health: ParityHealth, now: number): Verdict[] {
 }
 
 function upsVerdict({ status, chargePct, runtimeMin }: UpsStatus): Verdict {
-  const left = joinFacts(chargePct !== undefined && `${formatPercent(chargePct)} charge`, runtimeMin !== undefined && `${runtimeMin} min left`)
+  const left = joinFacts(
+    chargePct !== undefined && `${formatPercent(chargePct)} charge`,
+    runtimeMin !== undefined && `${runtimeMin} min left`,
+  )
   if (status === 'lowBattery') return inPower('red', 'The UPS battery is low', left)
   return status === 'onBattery' && inPower('red', 'The UPS is on battery', left)
 }
@@ -102,7 +108,11 @@ export function findingsIn(facts: ServerFacts, now: number, unit: TempUnit): Fin
     !!ups && upsVerdict(ups),
     ...(storage ? storageVerdicts(storage, fillLimits, unit) : []),
     ...(parity ? parityVerdicts(parity, now) : []),
-    ...(vms ?? []).map(({ name, state }) => state === 'crashed' && findingAt({ at: 'vms' })('red', `${name} has crashed`, 'Force Stop the VM, then start it again.')),
+    ...(vms ?? []).map(
+      ({ name, state }) =>
+        state === 'crashed' &&
+        findingAt({ at: 'vms' })('red', `${name} has crashed`, 'Force Stop the VM, then start it again.'),
+    ),
     ...(containers ?? []).map(containerVerdict),
     !!unreadAlerts && findingAt({ at: 'notifications' })('amber', counted(unreadAlerts, 'unread alert')),
   ]

@@ -3,14 +3,21 @@ import { batchCommand } from '@/lib/containerList'
 import { pause } from '@/lib/deadline'
 import { services } from '@/lib/services'
 import { callServer, connectionStateOf } from '@/stores/connectionStore'
-import { batchOf, beginBatch, changeBatch } from '@/stores/containerBatchStore'
+import { batchOf, beginBatch, changeBatch, isUnderWay, useBatchStore } from '@/stores/containerBatchStore'
 import type { Container } from '@/types/container'
 import { cacheOf } from './cache'
 import { runContainerCommand, runUpdates, type Outcome } from './containerActions'
 import { containersQuery, knownContainers } from './containers'
+import { useAnswering, useServerId } from './server'
 
 const WAIT_STEP_MS = 250
 const NOT_ANSWERING = 'Not sent, because the server stopped answering.'
+
+export function useCanBeginBatch(): boolean {
+  const serverId = useServerId()
+  const isBusy = useBatchStore((all) => isUnderWay(all[serverId]))
+  return useAnswering() && !isBusy
+}
 
 /** A container that was busy, or that needed nothing by its turn, counts as neither a success nor a failure. */
 function record(serverId: string, name: string, outcome: Outcome): void {

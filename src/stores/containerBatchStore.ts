@@ -17,10 +17,11 @@ export const useBatchStore = create<Record<string, Batch | undefined>>(() => ({}
 
 export const batchOf = (serverId: string): Batch | undefined => useBatchStore.getState()[serverId]
 
+export const isUnderWay = (batch: Batch | undefined): boolean => !!batch && !batch.ended
+
 /** False if another batch is still running. */
 export function beginBatch(serverId: string, kind: Batch['kind'], total: number): boolean {
-  const running = batchOf(serverId)
-  if (running && !running.ended) return false
+  if (isUnderWay(batchOf(serverId))) return false
   useBatchStore.setState({ [serverId]: { kind, total, succeeded: 0, failures: [] } })
   return true
 }

@@ -11,7 +11,9 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
     docker.fake('redis').memB = 2 ** 33
     await docker.open()
     await expect(page.getByRole('heading', { name: 'immich' })).toBeVisible()
-    await expect.poll(async () => (await docker.order()).slice(-3)).toEqual(['syncthing', 'immich-postgres', 'immich-server'])
+    await expect
+      .poll(async () => (await docker.order()).slice(-3))
+      .toEqual(['syncthing', 'immich-postgres', 'immich-server'])
 
     await docker.search(' ARR ')
     await expect.poll(docker.order).toEqual(['radarr', 'sonarr'])
@@ -58,7 +60,12 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
     await expect(sheet.getByRole('link')).toHaveCount(0)
   })
 
-  test('icons come over SSH for the rows in view, and nothing from a third party', async ({ page, baseURL, server, docker }) => {
+  test('icons come over SSH for the rows in view, and nothing from a third party', async ({
+    page,
+    baseURL,
+    server,
+    docker,
+  }) => {
     const fetched = []
     page.on('request', (request) => fetched.push(request.url()))
     server.state.docker.containers = makeContainers(server.random, 500)
@@ -71,7 +78,11 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
     expect(server.state.diskWakeUps).toBe(0)
   })
 
-  test('an update may take longer than 15 s, and the sheet follows the new container', async ({ page, server, docker }) => {
+  test('an update may take longer than 15 s, and the sheet follows the new container', async ({
+    page,
+    server,
+    docker,
+  }) => {
     server.state.docker.pullMs = 16_000
     await docker.open()
     const sheet = await docker.detail('sonarr')
@@ -79,7 +90,7 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
     await expect(sheet.getByText('Downloading…')).toBeVisible()
     await expect(sheet).toContainText('Up to date', { timeout: 35_000 })
     await docker.button('Close').tap()
-    await expect(page.getByText('1 update ready')).toBeVisible()
+    await expect(page.getByRole('tab', { name: 'Updates (1)' })).toBeVisible()
     await docker.expectState('sonarr', 'Running')
   })
 
@@ -89,6 +100,7 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
       const { bootedAt, docker: state } = server.state
       docker.fake('sonarr').name = 'a; reboot'
       await docker.open({ ssh: apiVersion === '4.25.3' })
+      await page.getByRole('tab', { name: 'Updates (2)' }).tap()
       await docker.button('Update All').tap()
       await docker.confirm('Update All')
       await expect(page.getByText(/Updating \d of 2/)).toBeVisible()
@@ -99,7 +111,7 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
       await server.comeBack()
       await app.toForeground()
       await expect(page.getByText('2 updated', { exact: true })).toBeVisible()
-      await expect(page.getByText('Update ready')).toHaveCount(0)
+      await expect(page.getByText('No updates are waiting')).toBeVisible()
       expect(server.state.bootedAt).toBe(bootedAt)
     })
   }
@@ -107,6 +119,7 @@ test.describe('containers, day to day', { tag: '@daily-containers' }, () => {
   test('a failed download is reported, and leaves the container running', async ({ page, docker }) => {
     docker.fake('sonarr').updateFails = 'pull'
     await docker.open()
+    await page.getByRole('tab', { name: 'Updates (2)' }).tap()
     await docker.button('Update All').tap()
     await docker.confirm('Update All')
     await expect(page.getByText('1 updated, 1 failed')).toBeVisible()

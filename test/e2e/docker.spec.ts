@@ -14,7 +14,10 @@ test('Start All starts three stopped containers', { tag: '@accept-06' }, async (
   await expect(docker.button('Start All')).toBeDisabled()
 })
 
-test('Start All goes in autostart order, resumes, skips the restarting, and says why one failed', async ({ page, docker }) => {
+test('Start All goes in autostart order, resumes, skips the restarting, and says why one failed', async ({
+  page,
+  docker,
+}) => {
   docker.fake('syncthing').autostart = { order: -1, waitS: 0 }
   docker.fake('plex').state = 'paused'
   docker.fake('redis').state = 'restarting'
@@ -73,7 +76,11 @@ test("a refusal leaves the row as it was, with the server's message", async ({ p
   await expect(docker.button('Start jellyfin')).toBeEnabled()
 })
 
-test('a slow action ignores repeat taps, times out after 15 s, and is not sent again', async ({ page, server, docker }) => {
+test('a slow action ignores repeat taps, times out after 15 s, and is not sent again', async ({
+  page,
+  server,
+  docker,
+}) => {
   server.faults.hang = ['DockerMutations.stop']
   await docker.open({ settings: { pollSeconds: 2 } })
   await docker.button('Stop plex').evaluate((button) => [1, 2, 3].forEach(() => button.click()))
@@ -85,25 +92,33 @@ test('a slow action ignores repeat taps, times out after 15 s, and is not sent a
   expect(docker.sent()).toEqual(['stop plex'])
 })
 
-test('an unreachable server leaves the cached list, with no stats and no action', async ({ page, app, server, docker }) => {
+test('an unreachable server leaves the cached list, with no stats and no action', async ({
+  page,
+  app,
+  server,
+  docker,
+}) => {
   const [{ id }] = await docker.open()
-  await expect.poll(() => page.evaluate((key) => localStorage.getItem(key), `belfry.cache.${id}`)).toContain('linuxserver')
+  await expect
+    .poll(() => page.evaluate((key) => localStorage.getItem(key), `belfry.cache.${id}`))
+    .toContain('linuxserver')
   await server.goDown()
-  await expect(docker.row('plex')).toContainText('CPU — · —')
+  await expect(docker.row('plex')).toContainText('CPU — · RAM —')
   await page.reload()
   await app.tab('Docker')
   await expect(page.getByText(/Offline — last updated \d\d:\d\d/)).toBeVisible()
-  for (const name of ['Start All', 'Stop All', 'Stop plex', 'Start jellyfin']) await expect(docker.button(name)).toBeDisabled()
+  for (const name of ['Start All', 'Stop All', 'Stop plex', 'Start jellyfin'])
+    await expect(docker.button(name)).toBeDisabled()
   await expect(docker.button('Logs', await docker.detail('plex'))).toBeDisabled()
 })
 
 test('stats are live, come back after a silence, and run only while on show', async ({ app, server, docker }) => {
   await docker.open()
-  await expect(docker.row('plex')).toContainText('CPU 24.0% · 1.21 GiB')
+  await expect(docker.row('plex')).toContainText('CPU 24.0% · RAM 1.21 GiB')
   // A second subscriber keeps the dead process from being replaced, so the dash stays for long enough to be seen.
   server.state.docker.statsSubscribers++
   server.state.docker.statsSilent = true
-  await expect(docker.row('plex')).toContainText('CPU — · —', { timeout: 20_000 })
+  await expect(docker.row('plex')).toContainText('CPU — · RAM —', { timeout: 20_000 })
   docker.fake('plex').cpuPct = 180
   server.state.docker.statsSubscribers--
   await expect(docker.row('plex')).toContainText('CPU 180.0%', { timeout: 20_000 })
@@ -181,7 +196,7 @@ test.describe('before API 4.30', () => {
 
   test('SSH gives stats, pause and resume', async ({ docker }) => {
     await docker.open({ ssh: true })
-    await expect(docker.row('plex')).toContainText('CPU 24.0% · 1.21 GiB')
+    await expect(docker.row('plex')).toContainText('CPU 24.0% · RAM 1.21 GiB')
     await docker.button('Pause plex').tap()
     await docker.expectState('plex', 'Paused')
     expect(docker.fake('plex').state).toBe('paused')
@@ -193,7 +208,7 @@ test.describe('before API 4.30', () => {
     await docker.open()
     await expect(page.getByText('need SSH, or Unraid API 4.30.0')).toBeVisible()
     await expect(docker.button('Pause plex')).toHaveCount(0)
-    await expect(docker.row('plex')).toContainText('CPU — · —')
+    await expect(docker.row('plex')).toContainText('CPU — · RAM —')
     await docker.button('Needs SSH').tap()
     await expect(page.getByLabel('SSH user')).toBeVisible()
   })

@@ -20,7 +20,8 @@ function QuietLine({ gaps, loading }: { gaps: string[]; loading: boolean }) {
   const isDown = useConnection((state) => !!state.failure)
   if (isDown) return <FactStrip icon="help" label="Health unknown" value="until the server answers" />
   if (loading || !answering) return <FactStrip icon="activity" label="Checking the server…" />
-  if (gaps.length > 0) return <FactStrip icon="check" label="No problems found" value={`not checked: ${gaps.join(', ')}`} />
+  if (gaps.length > 0)
+    return <FactStrip icon="check" label="No problems found" value={`not checked: ${gaps.join(', ')}`} />
   return <FactStrip icon="checkCircle" label="All is well" value="nothing needs attention" />
 }
 
@@ -33,7 +34,8 @@ export default function NeedsAttention() {
 
   const open = (place: Place) => {
     if (place.at === 'storage') navigation.navigate('Tabs', { screen: 'Storage', params: { diskId: place.diskId } })
-    else if (place.at === 'container') navigation.navigate('Tabs', { screen: 'Docker', params: { containerName: place.name } })
+    else if (place.at === 'container')
+      navigation.navigate('Tabs', { screen: 'Docker', params: { containerName: place.name } })
     else if (place.at === 'vms') navigation.navigate('Tabs', { screen: 'VMs' })
     else navigation.navigate(place.at === 'power' ? 'Power' : 'Notifications')
   }
@@ -44,7 +46,13 @@ export default function NeedsAttention() {
   return (
     <>
       {failing.map(({ title, detail, place }) => (
-        <Banner key={title} tone="red" title={title} message={detail} action={{ label: 'View disk', onPress: () => open(place) }} />
+        <Banner
+          key={title}
+          tone="red"
+          title={title}
+          message={detail}
+          action={{ label: 'View disk', onPress: () => open(place) }}
+        />
       ))}
       {listed.length > 0 && (
         <SectionCard icon="bell" title="Needs attention" count={listed.length}>
@@ -58,7 +66,12 @@ export default function NeedsAttention() {
             {shown.length < listed.length && (
               <>
                 <Divider />
-                <Button small variant="bare" label={`Show ${listed.length - shown.length} more`} onPress={() => setExpanded(true)} />
+                <Button
+                  small
+                  variant="bare"
+                  label={`Show ${listed.length - shown.length} more`}
+                  onPress={() => setExpanded(true)}
+                />
               </>
             )}
           </View>

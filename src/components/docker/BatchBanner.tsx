@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native'
 import Banner from '@/components/Banner'
 import Bar from '@/components/Bar'
 import Text from '@/components/Text'
@@ -40,7 +41,9 @@ export default function BatchBanner({ batch: { kind, total, succeeded, failures,
         message={note}
         action={kind === 'update' ? undefined : cancel}
       >
-        <Bar label="Progress" percent={percentOf(settled, total)} tone="blue" />
+        <View style={styles.bar}>
+          <Bar label="Progress" percent={percentOf(settled, total)} tone="blue" />
+        </View>
       </Banner>
     )
   }
@@ -61,3 +64,7 @@ export default function BatchBanner({ batch: { kind, total, succeeded, failures,
     </Banner>
   )
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingVertical: 4 },
+})

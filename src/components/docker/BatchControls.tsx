@@ -2,14 +2,12 @@ import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import Button from '@/components/Button'
 import CountBadge from '@/components/CountBadge'
-import FactStrip from '@/components/FactStrip'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
-import { validActions } from '@/lib/actionRules'
 import { batchCommand } from '@/lib/containerList'
 import { counted } from '@/lib/format'
-import { runOnAll, updateAll } from '@/queries/containerBatches'
-import { useAnswering, useServerId } from '@/queries/server'
+import { runOnAll, useCanBeginBatch } from '@/queries/containerBatches'
+import { useServerId } from '@/queries/server'
 import { confirm } from '@/stores/confirmStore'
 import { useBatchStore } from '@/stores/containerBatchStore'
 import type { Container } from '@/types/container'
@@ -17,17 +15,15 @@ import BatchBanner from './BatchBanner'
 
 interface Props {
   containers: Container[]
-  outdated: Container[]
 }
 
 /** What acts on every container at once, whatever the search and the filter show. */
-export default memo(function BatchControls({ containers, outdated }: Props) {
+export default memo(function BatchControls({ containers }: Props) {
   const serverId = useServerId()
   const batch = useBatchStore((all) => all[serverId])
-  const isFree = useAnswering() && (!batch || !!batch.ended)
+  const isFree = useCanBeginBatch()
   const startable = containers.filter((container) => batchCommand('start', container))
   const stoppable = containers.filter((container) => batchCommand('stop', container))
-  const updatable = outdated.filter(({ state }) => validActions('container', state).includes('update'))
 
   const askToStop = async () => {
     const title = `Stop ${counted(stoppable.length, 'container')}?`
@@ -35,11 +31,6 @@ export default memo(function BatchControls({ containers, outdated }: Props) {
     if (await confirm({ title, message, confirmLabel: 'Stop All', destructive: true })) {
       await runOnAll(serverId, 'stop', stoppable)
     }
-  }
-  const askToUpdate = async () => {
-    const title = `Update ${counted(updatable.length, 'container')}?`
-    const message = 'Each gets its new image in turn, and restarts if it was running. This can take several minutes.'
-    if (await confirm({ title, message, confirmLabel: 'Update All' })) await updateAll(serverId, updatable)
   }
 
   return (
@@ -63,13 +54,6 @@ export default memo(function BatchControls({ containers, outdated }: Props) {
         </Row>
       </Row>
       {batch && <BatchBanner batch={batch} />}
-      {updatable.length > 0 && (batch?.kind !== 'update' || batch.ended) && (
-        <FactStrip
-          icon="update"
-          label={`${counted(updatable.length, 'update')} ready`}
-          trailing={<Button small label="Update All" disabled={!isFree} onPress={askToUpdate} />}
-        />
-      )}
     </>
   )
 })

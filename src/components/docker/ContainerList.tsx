@@ -18,9 +18,12 @@ import BatchControls from './BatchControls'
 import ContainerRow from './ContainerRow'
 import GroupRow from './GroupRow'
 import ListControls from './ListControls'
+import UpdateAllStrip from './UpdateAllStrip'
 
 const EXTRAS_NOTE = `Stats, pause and updates need SSH, or Unraid API ${API_SINCE.dockerExtras}.`
 const EVERYTHING: ListChoices = { search: '', filter: 'all', sort: 'name' }
+const NO_MATCH = { icon: 'search', title: 'No containers match' } as const
+const NO_UPDATES = { icon: 'update', title: 'No updates are waiting' } as const
 
 const keyOf = (item: ListItem) => ('group' in item ? `${item.group}/${item.title}` : item.name)
 const typeOf = (item: ListItem) => ('group' in item ? 'heading' : 'container')
@@ -61,7 +64,6 @@ export default function ContainerList({ containers, updates, notice, onOpen }: P
       ),
     [updates, byLoad, onOpen],
   )
-  const idle = { paused: !containers.some(({ state }) => state === 'paused'), updates: outdated.length === 0 }
 
   return (
     <ScreenList
@@ -72,13 +74,20 @@ export default function ContainerList({ containers, updates, notice, onOpen }: P
       ListHeaderComponent={
         <View style={styles.header}>
           {notice}
-          <BatchControls containers={containers} outdated={outdated} />
+          <BatchControls containers={containers} />
           {lacksExtras && <NeedsSsh what={EXTRAS_NOTE} />}
-          <ListControls choices={choices} idle={idle} canSort={!lacksExtras} onChange={setChoices} />
+          <ListControls
+            choices={choices}
+            anyPaused={containers.some(({ state }) => state === 'paused')}
+            updateCount={outdated.length}
+            canSort={!lacksExtras}
+            onChange={setChoices}
+          />
+          {choices.filter === 'updates' && <UpdateAllStrip outdated={outdated} />}
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon="search" title="No containers match">
+        <EmptyState {...(choices.filter === 'updates' && outdated.length === 0 ? NO_UPDATES : NO_MATCH)}>
           <Button label="Show all" onPress={() => setChoices({ ...EVERYTHING, sort: choices.sort })} />
         </EmptyState>
       }

@@ -14,12 +14,13 @@ import { showToast } from '@/stores/toastStore'
 import type { Container, ContainerStats } from '@/types/container'
 import ContainerActions from './ContainerActions'
 import ContainerIcon from './ContainerIcon'
-import { lastExit, STATE_LOOK } from './stateLook'
+import { HEALTH_LOOK, lastExit, STATE_LOOK } from './stateLook'
 
 /** A press that lands this soon after the row moved was aimed at the row that was there before. */
 const REACTION_MS = 500
 
-const loadText = (stats?: ContainerStats) => `CPU ${formatPercent(stats?.cpuPct, 1)} · ${formatMemory(stats?.memB)}`
+const loadText = (stats?: ContainerStats) =>
+  `CPU ${formatPercent(stats?.cpuPct, 1)} · RAM\u00a0${formatMemory(stats?.memB)}`
 
 /** A component of its own, so that new stats draw these few words and nothing else. */
 const Load = ({ id }: { id: string }) => useContainerStats(id, loadText)
@@ -34,6 +35,7 @@ interface Props {
 
 export default memo(function ContainerRow({ container, hasUpdate, rank, onOpen }: Props) {
   const { id, name, image, state, health } = container
+  const look = health === 'unhealthy' ? HEALTH_LOOK[health] : STATE_LOOK[state]
   const movedAt = useRef(0)
   useEffect(() => {
     if (rank !== undefined) movedAt.current = Date.now()
@@ -49,18 +51,21 @@ export default memo(function ContainerRow({ container, hasUpdate, rank, onOpen }
         <ContainerIcon name={name} />
         <View style={styles.words}>
           <Row style={styles.line}>
-            <Dot tone={STATE_LOOK[state].tone} size={8} />
+            <Dot tone={look.tone} size={8} />
             <Text variant="name" numberOfLines={1} style={styles.wide}>
               {name}
             </Text>
-            <Chip {...STATE_LOOK[state]} />
+            <Chip {...look} />
           </Row>
           <Row style={styles.line}>
             <Text variant="mono" color="faint" numberOfLines={1} style={styles.wide}>
               {image}
             </Text>
-            {health === 'unhealthy' && <Chip label="Unhealthy" tone="red" />}
-            {hasUpdate && <Chip label="Update ready" tone="blue" />}
+            {hasUpdate && (
+              <Text variant="chip" color="blue">
+                Update ready
+              </Text>
+            )}
           </Row>
         </View>
       </Touchable>

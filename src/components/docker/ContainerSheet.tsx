@@ -22,13 +22,7 @@ import ContainerActions from './ContainerActions'
 import ContainerFacts from './ContainerFacts'
 import ContainerIcon from './ContainerIcon'
 import LoadBars from './LoadBars'
-import { STATE_LOOK } from './stateLook'
-
-const HEALTH_LOOK = {
-  healthy: { label: 'Healthy', tone: 'green' },
-  unhealthy: { label: 'Unhealthy', tone: 'red' },
-  starting: { label: 'Checking health', tone: 'grey' },
-} as const
+import { HEALTH_LOOK, STATE_LOOK } from './stateLook'
 
 const openInBrowser = (url: string) => Linking.openURL(url).catch(() => showToast(`No app here can open ${url}.`, true))
 

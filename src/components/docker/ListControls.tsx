@@ -7,13 +7,6 @@ import Segments from '@/components/Segments'
 import UnderlinedTabs from '@/components/UnderlinedTabs'
 import type { ContainerFilter, ListChoices } from '@/lib/containerList'
 
-const FILTERS = [
-  { value: 'all', label: 'All' },
-  { value: 'running', label: 'Running' },
-  { value: 'paused', label: 'Paused' },
-  { value: 'stopped', label: 'Stopped' },
-  { value: 'updates', label: 'Updates' },
-] as const
 const SORTS = [
   { value: 'name', label: 'Name' },
   { value: 'cpu', label: 'CPU' },
@@ -22,18 +15,25 @@ const SORTS = [
 
 interface Props {
   choices: ListChoices
-  /** Filters that would show nothing, and are left out unless chosen. */
-  idle: Partial<Record<ContainerFilter, boolean>>
+  anyPaused: boolean
+  updateCount: number
   canSort: boolean
   onChange(choices: ListChoices): void
 }
 
-export default function ListControls({ choices, idle, canSort, onChange }: Props) {
+export default function ListControls({ choices, anyPaused, updateCount, canSort, onChange }: Props) {
   const [sorting, setSorting] = useState(false)
   const toggleSorting = () => {
     setSorting(!sorting)
     onChange({ ...choices, sort: 'name' })
   }
+  const filters: { value: ContainerFilter; label: string; idle?: boolean }[] = [
+    { value: 'all', label: 'All' },
+    { value: 'running', label: 'Running' },
+    { value: 'paused', label: 'Paused', idle: !anyPaused },
+    { value: 'stopped', label: 'Stopped' },
+    { value: 'updates', label: `Updates (${updateCount})`, idle: updateCount === 0 },
+  ]
   return (
     <View>
       <Row style={styles.line}>
@@ -58,7 +58,7 @@ export default function ListControls({ choices, idle, canSort, onChange }: Props
       )}
       <UnderlinedTabs
         label="Show"
-        options={FILTERS.filter(({ value }) => !idle[value] || value === choices.filter)}
+        options={filters.filter(({ value, idle }) => !idle || value === choices.filter)}
         value={choices.filter}
         onChange={(filter) => onChange({ ...choices, filter })}
       />

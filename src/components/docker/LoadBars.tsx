@@ -13,7 +13,7 @@ interface Props {
 export default function LoadBars({ id }: Props) {
   const { cpuPct, memB, memLimitB } = useContainerStats(id, (stats) => stats) ?? {}
   const bars = [
-    { label: 'CPU', percent: cpuPct, caption: `${formatPercent(cpuPct, 1)} of one core` },
+    { label: 'CPU', percent: cpuPct, caption: `${formatPercent(cpuPct, 1)} of one core`, tone: 'blue' as const },
     {
       label: 'Memory',
       percent: percentOf(memB, memLimitB),
@@ -22,10 +22,10 @@ export default function LoadBars({ id }: Props) {
   ]
   return (
     <Row style={styles.bars}>
-      {bars.map(({ label, percent, caption }) => (
+      {bars.map(({ label, percent, caption, tone }) => (
         <View key={label} style={styles.bar}>
           <Text variant="label">{label}</Text>
-          <Bar label={label} percent={percent} caption={percent === undefined ? DASH : caption} />
+          <Bar label={label} percent={percent} tone={tone} caption={percent === undefined ? DASH : caption} />
         </View>
       ))}
     </Row>

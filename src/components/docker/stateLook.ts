@@ -11,6 +11,12 @@ export const STATE_LOOK: Record<ContainerState, { label: string; tone: Tone }> =
   unknown: { label: 'Unknown', tone: 'grey' },
 }
 
+export const HEALTH_LOOK = {
+  healthy: { label: 'Healthy', tone: 'green' },
+  unhealthy: { label: 'Unhealthy', tone: 'amber' },
+  starting: { label: 'Checking health', tone: 'grey' },
+} as const
+
 /** How the last run ended: "2 days ago · code 137". */
 export const lastExit = ({ state, age, exitCode }: ContainerStatus): string =>
   state === 'created' ? 'Not started yet' : joinFacts(age && `${age} ago`, !!exitCode && `code ${exitCode}`)
