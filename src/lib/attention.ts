@@ -1,11 +1,11 @@
 import type { ContainerStatus } from '@/types/container'
+import type { UpsStatus } from '@/types/dashboard'
 import type { ParityHealth } from '@/types/parity'
 import type { TempUnit } from '@/types/settings'
 import type { Disk, DiskStatus, FillLimits, Storage } from '@/types/storage'
-import type { UpsStatus } from '@/types/ups'
 import type { Vm } from '@/types/vm'
 import { fillLevel, heatLevel, usedPercent } from './diskRules'
-import { counted, formatDate, formatPercent, formatSize, formatTemperature, joinFacts } from './format'
+import { counted, formatDate, formatDuration, formatPercent, formatSize, formatTemperature, joinFacts } from './format'
 import { isOverdue } from './parityRules'
 
 /** Where the owner can do something about a finding. */
@@ -89,7 +89,7 @@ function parityVerdicts(health: ParityHealth, now: number): Verdict[] {
 function upsVerdict({ status, chargePct, runtimeMin }: UpsStatus): Verdict {
   const left = joinFacts(
     chargePct !== undefined && `${formatPercent(chargePct)} charge`,
-    runtimeMin !== undefined && `${runtimeMin} min left`,
+    runtimeMin !== undefined && `${formatDuration(runtimeMin * 60)} left`,
   )
   if (status === 'lowBattery') return inPower('red', 'The UPS battery is low', left)
   return status === 'onBattery' && inPower('red', 'The UPS is on battery', left)
