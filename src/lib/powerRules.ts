@@ -68,11 +68,14 @@ export function interruptions({ status, parity, containers, vms }: Activity): st
   ].filter((line) => line !== false)
 }
 
-/** What starting the array sets off beside mounting it. */
-export function startSideEffect({ status, parity }: Activity): string | undefined {
-  if (!parity || parity.job === 'unknown' || parity.dataDisks === 0) return undefined
-  if (!isCheck(parity.job)) return `A ${JOB_NAMES[parity.job]} will begin.`
-  return status.uncleanShutdown && parity.job === 'check'
-    ? 'The last shutdown was unclean, so a parity check will begin.'
-    : undefined
+/** What starting the array sets off. `checked`: Belfry has read the server's own state of its disks. */
+export function startNotice({ status, parity }: Activity, checked: boolean): string {
+  const job = parity?.dataDisks ? parity.job : 'unknown'
+  const sentences = [
+    'The disks will spin up, and containers and VMs that are set to autostart will start.',
+    job !== 'unknown' && !isCheck(job) && `A ${JOB_NAMES[job]} will begin.`,
+    job === 'check' && status.uncleanShutdown && 'The last shutdown was unclean, so a parity check will begin.',
+    !checked && 'Without SSH, Belfry cannot see a missing pool disk, which Unraid would drop from its pool.',
+  ]
+  return sentences.filter(Boolean).join(' ')
 }

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Row from '@/components/Row'
+import NeedsSsh from '@/components/ssh/NeedsSsh'
+import Text from '@/components/Text'
+import { useNow } from '@/components/useNow'
+import { formatAge } from '@/lib/format'
+import { useAnswering } from '@/queries/server'
+import type { RequestedRead } from '@/queries/useOnRequest'
+import type { DiskScan } from '@/types/storage'
+
+interface Props {
+  scan: RequestedRead<DiskScan>
+}
+
+/** What can be had without SSH, and at what price. */
+export default function ScanCard({ scan: { data, reading, readNow } }: Props) {
+  const now = useNow()
+  const answering = useAnswering()
+  return (
+    <Card style={styles.card}>
+      <NeedsSsh what="Spin control, and SMART without waking disks" />
+      <Row>
+        <Text variant="hint" color="faint" style={styles.what}>
+          {`SMART and unassigned disks: ${data ? `read ${formatAge(data.readAt, now)}` : 'not read'}`}
+        </Text>
+        <Button small label="Read now (wakes disks)" busy={reading} disabled={!answering} onPress={readNow} />
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 6 },
+  what: { flex: 1, paddingVertical: 4 },
+})
