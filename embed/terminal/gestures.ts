@@ -12,17 +12,18 @@ interface Gesture {
   end?(): void
 }
 
-interface Zoom {
-  to(fontSize: number): void
-  done(): void
+interface Listener {
+  onPinch(fontSize: number): void
+  onPinchEnd(): void
+  onSelectionChange(): void
 }
 
 const distance = (a: Point, b: Point) => Math.hypot(a.clientX - b.clientX, a.clientY - b.clientY)
 
 /** A drag scrolls, a long press selects, and a pinch sizes the text. A tap is left to xterm.js, as a click. */
-export function readGestures(terminal: Terminal, zoom: Zoom): void {
+export function readGestures(terminal: Terminal, { onPinch, onPinchEnd, onSelectionChange }: Listener): void {
   const scroll = new TouchScroll(terminal)
-  const selection = new TouchSelection(terminal)
+  const selection = new TouchSelection(terminal, onSelectionChange)
   const scrolling: Gesture = { move: (point) => scroll.drag(point), end: () => scroll.release() }
   let gesture: Gesture | undefined
   let origin: Point | undefined
@@ -30,7 +31,7 @@ export function readGestures(terminal: Terminal, zoom: Zoom): void {
 
   const pinching = (span: number): Gesture => {
     const { fontSize = 0 } = terminal.options
-    return { move: (first, second) => second && zoom.to((fontSize * distance(first, second)) / span), end: zoom.done }
+    return { move: (first, second) => second && onPinch((fontSize * distance(first, second)) / span), end: onPinchEnd }
   }
 
   const start = (event: TouchEvent) => {

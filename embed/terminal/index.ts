@@ -72,12 +72,12 @@ function receive(message: ToTerminal): void {
 }
 
 terminal.loadAddon(fitter)
-terminal.onSelectionChange(reportStatus)
 terminal.textarea?.addEventListener('focus', reportStatus)
 terminal.textarea?.addEventListener('blur', reportStatus)
 readGestures(terminal, {
-  to: setFontSize,
-  done: () => terminal.options.fontSize && send({ type: 'pinched', fontSize: terminal.options.fontSize }),
+  onSelectionChange: reportStatus,
+  onPinch: setFontSize,
+  onPinchEnd: () => terminal.options.fontSize && send({ type: 'pinched', fontSize: terminal.options.fontSize }),
 })
 reportStatus()
 send({ type: 'ready' })

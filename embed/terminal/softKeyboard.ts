@@ -33,6 +33,12 @@ export function readSoftKeyboard(field: HTMLTextAreaElement, type: (text: string
   }
 
   document.addEventListener('keydown', (event) => event.keyCode === COMPOSING_KEY_CODE && event.stopPropagation(), true)
+  // Capitals and spaces come this way. Kept out of the field, two spaces cannot be turned into a full stop.
+  take('keypress', (event) => {
+    if (event.key.length !== 1 || event.metaKey) return
+    event.preventDefault()
+    type(event.key)
+  })
   take('compositionstart', () => (composing = true))
   take('compositionupdate')
   take('compositionend', () => (composing = false))

@@ -13,8 +13,11 @@ export class TouchSelection {
     element: document.body.appendChild(Object.assign(document.createElement('div'), { className: `handle ${end}` })),
   }))
 
-  constructor(private readonly terminal: Terminal) {
-    terminal.onSelectionChange(() => this.placeHandles())
+  constructor(
+    private readonly terminal: Terminal,
+    private readonly onChange: () => void,
+  ) {
+    terminal.onSelectionChange(() => this.changed())
     terminal.onRender(() => terminal.hasSelection() && this.placeHandles())
     this.placeHandles()
   }
@@ -57,6 +60,8 @@ export class TouchSelection {
       const from = Math.min(first, cell)
       terminal.select(from % terminal.cols, Math.floor(from / terminal.cols), Math.max(last, cell) - from + 1)
       terminal.scrollLines(grid.sideOf(point))
+      // xterm.js does not report a selection that equals the one last cleared.
+      this.changed()
     }
   }
 
@@ -71,6 +76,11 @@ export class TouchSelection {
     }
     if (cell === 0 || cell >= buffer.active.length * cols) return false
     return (cell % cols > 0 || !!lineOf(cell)?.isWrapped) && inWord(cell) && inWord(cell - 1)
+  }
+
+  private changed(): void {
+    this.placeHandles()
+    this.onChange()
   }
 
   private placeHandles(): void {
