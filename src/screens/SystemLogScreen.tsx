@@ -1,3 +1,6 @@
+import LogPage from '@/components/logs/LogPage'
+import { useServer } from '@/queries/server'
+
 export default function SystemLogScreen() {
-  return null
+  return <LogPage title="System log" subtitle={useServer()?.name} />
 }

@@ -70,7 +70,7 @@ export async function interpret(script: string, job: Job): Promise<Pick<BashExec
     cwd: env.PWD,
     env,
     customCommands: [wrapper('nohup'), wrapper('setsid'), backgroundRunner(job), ...programs],
-    sleep: (ms) => machine.server.wait(ms),
+    sleep: (ms) => machine.server.wait(ms).then(machine.refresh),
     executionLimits: { maxExecutionTimeMs: LONGEST_RUN_MS },
     // It would replace the timers of the whole process while a script runs, and our programs need them.
     defenseInDepth: false,

@@ -45,7 +45,7 @@ type Report = Pick<UpsStatus, 'model' | 'chargePct' | 'runtimeMin' | 'loadPct'> 
 function toStatus({ words = '', nominalW, ...report }: Report): UpsStatus {
   const status = STATUS_WORDS.find(([pattern]) => pattern.test(words))?.[1] ?? 'unknown'
   // With no contact, apcupsd repeats the last figures that it had.
-  if (status === 'noContact' || words === MADE_UP.status) return { status, model: report.model }
+  if (status === 'noContact' || words === MADE_UP.status || !words) return { status, model: report.model }
   const loadW = nominalW && report.loadPct !== undefined ? Math.round((nominalW * report.loadPct) / 100) : undefined
   return { ...report, status, loadW, replaceBattery: /\bREPLACEBATT\b/.test(words) }
 }
