@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import NeedsAttention from '@/components/attention/NeedsAttention'
 import CpuCard from '@/components/dashboard/CpuCard'
 import Gauges from '@/components/dashboard/Gauges'
 import NetworkStrip from '@/components/dashboard/NetworkStrip'
@@ -12,6 +13,7 @@ import { SPACE } from '@/lib/theme'
 export default function DashboardScreen() {
   return (
     <ScreenScroll>
+      <NeedsAttention />
       <Gauges />
       <CpuCard />
       <View style={styles.strips}>

@@ -9,9 +9,6 @@ import { Session } from './session'
 
 export const LOGIN_ENV: Record<string, string> = { HOME: '/root', PWD: '/root', USER: 'root', TERM: 'xterm-256color' }
 
-/** A followed log runs for as long as its screen is open. */
-const LONGEST_RUN_MS = 24 * 3_600_000
-
 export interface Job extends Pick<ProgramCall, 'signal' | 'interactiveShell'> {
   machine: Machine
   session: Session
@@ -71,7 +68,8 @@ export async function interpret(script: string, job: Job): Promise<Pick<BashExec
     env,
     customCommands: [wrapper('nohup'), wrapper('setsid'), backgroundRunner(job), ...programs],
     sleep: (ms) => machine.server.wait(ms).then(machine.refresh),
-    executionLimits: { maxExecutionTimeMs: LONGEST_RUN_MS },
+    // A followed log runs for as long as its screen is open.
+    executionLimits: { maxExecutionTimeMs: Infinity },
     // It would replace the timers of the whole process while a script runs, and our programs need them.
     defenseInDepth: false,
   })
