@@ -40,6 +40,8 @@ export function point({ x, y, held }: VncInput & { type: 'pointer' }): void {
   const type = buttons === buttonsDown ? 'mousemove' : buttons ? 'mousedown' : 'mouseup'
   buttonsDown = buttons
   dispatch(new MouseEvent(type, { clientX: x, clientY: y, buttons }))
+  // Just after a release noVNC looks for its canvas at that position, finds it moved away, and hides the cursor.
+  if (type === 'mouseup') setTimeout(() => dispatch(new MouseEvent('mouseover', { clientX: x, clientY: y })))
 }
 
 export function turnWheel({ x, y, right, down }: VncInput & { type: 'wheel' }): void {

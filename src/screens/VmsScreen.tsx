@@ -14,7 +14,7 @@ import { useVmDetails, vmsQuery } from '@/queries/vms'
 const SERVICE_OFF = {
   icon: 'monitorOff',
   title: 'VM service is off',
-  hint: 'It runs while the array is started and VMs are enabled in Unraid, under Settings, VM Manager.',
+  hint: 'It runs while the array is started and VMs are enabled in Unraid, under Settings › VM Manager.',
 } as const
 const NO_VMS = { icon: 'monitor', title: 'No VMs', hint: "A VM that you add on Unraid's VMs page shows here." } as const
 

@@ -55,7 +55,7 @@ export default function VncScreen({ route, navigation }: ScreenProps<'Vnc'>) {
       <SessionFrame keys={<VncKeys keyboard={keyboard} {...keys} disabled={!live} oneRow={landscape} />}>
         {live && isDown && <Banner tone="amber" message="The server is not answering, so this picture may be old." />}
         <View style={styles.screen}>
-          {view}
+          <View style={styles.page}>{view}</View>
           <TouchLayer touchpad={touchpad} />
           {typing && <SoftKeyboard keyboard={keyboard} onHide={() => setTyping(false)} />}
           {!live && <VncNotice state={state} onRetry={() => session?.connect()} onClose={close} />}
@@ -74,4 +74,5 @@ export default function VncScreen({ route, navigation }: ScreenProps<'Vnc'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  page: { flex: 1, pointerEvents: 'none' },
 })

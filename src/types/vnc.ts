@@ -37,6 +37,6 @@ export type VncState =
   | { step: 'connecting' | 'connected' }
   /** Waits for a yes to an unencrypted connection. With `portKnown` false, `port` is what the owner gave last time. */
   | { step: 'askDirect'; why: string; host: string; port?: number; portKnown: boolean }
-  | { step: 'askPassword'; wrong?: 'typed' | 'saved'; save: boolean }
+  | { step: 'askPassword'; wrong?: 'typed' | 'saved'; checking?: boolean }
   | { step: 'ended'; cause: VncEnd }
   | { step: 'failed'; message: string }

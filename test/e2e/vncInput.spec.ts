@@ -35,6 +35,9 @@ test('a tap lands on its pixel: whole, zoomed, panned, resized and rotated', asy
   await viewer.stroke([{ x: 60, y: 400 }], [{ x: 360, y: 400 }])
   await expect.poll(async () => (await box()).x - zoomed.x).toBeCloseTo(300, 0)
   await expectTapToLand(viewer, guest, [613, 333])
+  const cursor = page.frameLocator('iframe').locator('body > canvas')
+  await expect(cursor).toBeVisible()
+  expect((await cursor.boundingBox()).x).toBeCloseTo((await viewer.drawnAt([612.5, 333])).x, 0)
   await app.shot('vnc-zoomed')
 
   guest.resize({ width: 1920, height: 1080 })

@@ -9,6 +9,7 @@ import Text from '@/components/Text'
 import { useTheme } from '@/components/useTheme'
 import { counted, formatMemory, joinFacts } from '@/lib/format'
 import { RADIUS, SPACE } from '@/lib/theme'
+import { usePendingAction } from '@/queries/actions'
 import type { Vm, VmDetails } from '@/types/vm'
 import VmActions from './VmActions'
 import { statusOf, SYSTEMS } from './vmWords'
@@ -20,7 +21,7 @@ interface Props {
 
 function VmCard({ vm, details }: Props) {
   const { page, line } = useTheme()
-  const status = statusOf(vm)
+  const status = statusOf(vm, !!usePendingAction('vm', vm.id)?.following)
   const system = SYSTEMS[details?.osType ?? 'other']
   const { vcpus, memB } = details ?? {}
   const facts = joinFacts(!!vcpus && counted(vcpus, 'vCPU'), !!memB && `${formatMemory(memB)} RAM`)

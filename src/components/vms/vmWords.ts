@@ -2,8 +2,9 @@ import type { IconName } from '@/icons'
 import type { Tone } from '@/lib/theme'
 import type { OsType, Vm, VmState } from '@/types/vm'
 
-const STATUS: Record<VmState | NonNullable<Vm['phase']>, { label: string; tone: Tone }> = {
+const STATUS: Record<VmState | NonNullable<Vm['phase']> | 'stopping', { label: string; tone: Tone }> = {
   running: { label: 'Running', tone: 'green' },
+  stopping: { label: 'Stopping', tone: 'amber' },
   shuttingDown: { label: 'Shutting down…', tone: 'amber' },
   paused: { label: 'Paused', tone: 'amber' },
   asleep: { label: 'Asleep', tone: 'amber' },
@@ -12,7 +13,9 @@ const STATUS: Record<VmState | NonNullable<Vm['phase']>, { label: string; tone: 
   unknown: { label: 'Unknown', tone: 'grey' },
 }
 
-export const statusOf = (vm: Vm) => STATUS[vm.phase ?? vm.state]
+/** libvirt goes on calling a guest "running" after it has been asked to stop. */
+export const statusOf = (vm: Vm, askedToStop: boolean) =>
+  STATUS[askedToStop && vm.state === 'running' ? 'stopping' : (vm.phase ?? vm.state)]
 
 export const SYSTEMS: Record<OsType, { icon: IconName; name?: string }> = {
   windows: { icon: 'windows', name: 'Windows' },

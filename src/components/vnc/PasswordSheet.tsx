@@ -14,16 +14,24 @@ interface Props {
 
 export default function PasswordSheet({ asked, onSubmit, onCancel }: Props) {
   const [password, setPassword] = useState('')
-  const [save, setSave] = useState(asked.save)
-  const submit = () => password && onSubmit(password, save)
+  const [save, setSave] = useState(asked.wrong === 'saved')
+  const [tried, setTried] = useState('')
+  function submit() {
+    setTried(password)
+    if (password) onSubmit(password, save)
+  }
   return (
-    <Sheet title="VNC password" onClose={onCancel} submit={{ label: 'Connect', onPress: submit, disabled: !password }}>
+    <Sheet
+      title="VNC password"
+      onClose={onCancel}
+      submit={{ label: 'Connect', onPress: submit, disabled: !password, busy: asked.checking }}
+    >
       <Field
         secret
         autoFocus
         label="Password"
         hint="The VM Console Password set in Unraid, not the guest's own login."
-        error={asked.wrong && !password ? WRONG[asked.wrong] : undefined}
+        error={asked.wrong && password === tried ? WRONG[asked.wrong] : undefined}
         value={password}
         onChangeText={(text) => setPassword(text.replace(/[\r\n]/g, ''))}
         returnKeyType="go"

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import { services } from '@/lib/services'
 import { TOUCH_SLOP, type Touchpad } from '@/lib/vnc/touchpad'
-import type { Point } from '@/types/vnc'
 
 const LONG_PRESS_MS = 500
 
 function gesturesFor(touchpad: Touchpad) {
-  let down: Point = { x: 0, y: 0 }
-  let spread = 1
+  // An object, because the worklets compiler gives each callback its own copy of a variable.
+  const touch = { from: { x: 0, y: 0 }, spread: 1 }
   const oneFinger = () =>
     Gesture.Pan()
       .runOnJS(true)
@@ -21,35 +20,35 @@ function gesturesFor(touchpad: Touchpad) {
     .runOnJS(true)
     .maxDuration(LONG_PRESS_MS)
     .maxDistance(TOUCH_SLOP)
-    .onStart(() => touchpad.tap(down))
+    .onStart(() => touchpad.tap(touch.from))
   const slide = oneFinger()
     .minDistance(TOUCH_SLOP)
-    .onStart(() => touchpad.slide(down))
+    .onStart(() => touchpad.slide(touch.from))
   const hold = oneFinger()
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => {
       services().haptic('tap')
-      touchpad.hold(down)
+      touchpad.hold(touch.from)
     })
 
   // Each platform starts a pinch at a threshold of its own, so both run, and the touchpad tells zoom from scroll.
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onTouchesDown(({ allTouches: [first], numberOfTouches }) => {
-      if (first) down = { x: first.x, y: first.y }
-      spread = 1
+      if (first) touch.from = { x: first.x, y: first.y }
+      touch.spread = 1
       touchpad.fingersDown(numberOfTouches)
     })
     .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
-      spread = scale
-      if (numberOfPointers === 2) touchpad.moveTwo({ x, y }, spread)
+      touch.spread = scale
+      if (numberOfPointers === 2) touchpad.moveTwo({ x, y }, touch.spread)
     })
   const twoFingers = Gesture.Pan()
     .runOnJS(true)
     .minPointers(2)
     .averageTouches(true)
     .onUpdate(({ x, y, numberOfPointers }) => {
-      if (numberOfPointers === 2) touchpad.moveTwo({ x, y }, spread)
+      if (numberOfPointers === 2) touchpad.moveTwo({ x, y }, touch.spread)
     })
 
   return Gesture.Simultaneous(Gesture.Race(tap, slide, hold), pinch, twoFingers)
@@ -67,6 +66,8 @@ export default function TouchLayer({ touchpad }: Props) {
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}
+          // The focus, and the keyboard with it, stays where it is.
+          onPointerDown={(event) => event.preventDefault()}
           onLayout={({ nativeEvent }) => touchpad.setArea(nativeEvent.layout)}
           style={StyleSheet.absoluteFill}
         />

@@ -27,17 +27,17 @@ const ENDINGS: Record<VncEnd, Words> = {
   spice: {
     icon: 'monitorOff',
     title: 'This VM uses SPICE',
-    hint: 'Belfry shows VNC only. In Unraid, edit the VM, set VM Console Protocol to VNC, then stop and start it.',
+    hint: 'Belfry shows VNC only. Stop the VM, edit it in Unraid, and set VM Console Protocol to VNC.',
   },
   none: {
     icon: 'monitorOff',
     title: 'This VM has no virtual screen',
-    hint: 'Its picture goes to a graphics card, or nowhere. In Unraid, edit the VM and add the Virtual graphics card.',
+    hint: 'Its picture goes to a graphics card, or nowhere. To see it here, stop the VM, edit it in Unraid, and add the Virtual graphics card.',
   },
   noPort: {
     icon: 'monitorOff',
     title: 'This VM has no VNC port',
-    hint: 'In Unraid, edit the VM, set VM Console AutoPort to Yes, then stop and start it.',
+    hint: 'Stop the VM, edit it in Unraid, and set VM Console AutoPort to Yes.',
   },
 }
 

@@ -30,13 +30,13 @@ export class VncSession {
 
   constructor(private readonly options: Options) {}
 
-  async connect(): Promise<void> {
+  async connect(meanwhile: VncState = { step: 'connecting' }): Promise<void> {
     // The owner may be away fetching it, and must find the question as they left it.
     if (this.awaitsPassword) return
     this.close()
     const { turn } = this
     const { link, vmId, post, onState } = this.options
-    onState({ step: 'connecting' })
+    onState(meanwhile)
     const saved = await attempt(async () => (await readSecrets(link.serverId))[secretName.vnc(vmId)])
     const dialled = await attempt(() => this.dial())
     const outcome = dialled.ok ? dialled.value : ({ step: 'failed', message: dialled.failure.message } as const)
@@ -56,7 +56,7 @@ export class VncSession {
   tryPassword(password: string, save: boolean): void {
     this.typed = { password, save }
     this.awaitsPassword = false
-    void this.connect()
+    void this.connect({ step: 'askPassword', checking: true })
   }
 
   hear(event: VncEvent & { line: number }): void {
@@ -90,12 +90,12 @@ export class VncSession {
 
   private stateAfter(end: RfbEnd, password: string | undefined): VncState {
     if (end === 'dropped') return { step: 'ended', cause: 'dropped' }
-    if (end === 'passwordNeeded') return { step: 'askPassword', save: false }
+    if (end === 'passwordNeeded') return { step: 'askPassword' }
     if (end !== 'refused') return { step: 'failed', message: end.message }
     if (password === undefined) return { step: 'failed', message: "The VM's VNC server turned the connection down." }
     const { typed } = this
     this.typed = undefined
-    return { step: 'askPassword', wrong: typed ? 'typed' : 'saved', save: typed?.save ?? true }
+    return { step: 'askPassword', wrong: typed ? 'typed' : 'saved' }
   }
 
   private show(state: VncState): void {

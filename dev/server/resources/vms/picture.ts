@@ -6,6 +6,7 @@ export interface Size {
 }
 
 const TIGHT = 7
+const CURSOR = -239
 /** QEMU cuts a Tight update into rectangles of no more than this many pixels. */
 const RECTANGLE_PIXELS = 65_536
 const RESET_FIRST_STREAM = 1
@@ -44,11 +45,21 @@ const compactLength = (length: number): number[] =>
 export const updateOf = (rectangles: Buffer[]): Buffer =>
   Buffer.concat([Buffer.from([0, 0, rectangles.length >> 8, rectangles.length & 255]), ...rectangles])
 
+/** As with Unraid's default video driver, the viewer draws the cursor: black pixels, and a mask that cuts a wedge. */
+function arrowCursor(): Buffer {
+  const mask = Array.from({ length: 8 }, (_, row) => 0xff80 >> row)
+  return Buffer.concat([
+    rectangleHeader(0, { width: 8, height: 8 }, CURSOR),
+    Buffer.alloc(8 * 8 * 4),
+    Buffer.from(mask),
+  ])
+}
+
 /** One FramebufferUpdate that redraws the whole screen, in the Tight encoding that QEMU and noVNC agree on. */
 export function fullUpdate(size: Size, frame: number): Buffer {
   const pixels = drawDesktop(size, frame)
   const rows = Math.floor(RECTANGLE_PIXELS / size.width)
-  const rectangles = []
+  const rectangles = frame === 0 ? [arrowCursor()] : []
   for (let y = 0; y < size.height; y += rows) {
     const band = { width: size.width, height: Math.min(rows, size.height - y) }
     const raw = pixels.subarray(y * size.width * 3, (y + band.height) * size.width * 3)
