@@ -1,7 +1,7 @@
 import { idOf, loadPhone } from '../../../test/support/phone'
 
 const ID = idOf(1)
-const SECRETS = { apiKey: 'key', sshPassword: 'password', 'header:X-Token': 'token', 'hostKey:[fe80::1]:22': 'pin' }
+const SECRETS = { apiKey: 'key', sshPassword: 'password', 'header:X-Token': 'token', 'hostKey:server1.lan:22': 'pin' }
 const [SERVERS_INDEX, NAMES_INDEX, API_KEY] = ['belfry.index', `belfry.index.${ID}`, `belfry.secret.${ID}.apiKey`]
 
 let storage, keychain
