@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react'
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import type { IconName } from '@/icons'
 import { RADIUS, SPACE, TARGET, TYPE } from '@/lib/theme'
@@ -13,10 +13,25 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode
 }
 
-/** The outlined input that fields and searches share. What is typed here is names and addresses, so nothing corrects it. */
-export default function InputBox({ icon, invalid, mono, trailing, onFocus, onBlur, ...rest }: InputBoxProps) {
+/** The outlined input that fields and searches share. It takes names and addresses, so nothing is corrected. */
+export default function InputBox({
+  icon,
+  invalid,
+  mono,
+  trailing,
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputBoxProps) {
   const { field, fieldLine, ink, scheme } = useTheme()
   const [focused, setFocused] = useState(false)
+  // In a sheet, `value` arrives one commit after the keystroke. Handing a native input its old text meanwhile would
+  // move the caret and break composition, so what was typed stands in for that one commit.
+  const [typed, setTyped] = useState<string>()
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- It joins the commit that brings the value.
+  useLayoutEffect(() => setTyped(undefined), [typed])
   const borderColor = invalid ? ink.red : focused ? ink.blue : fieldLine
   return (
     <View style={[styles.box, icon && styles.withIcon, { backgroundColor: field, borderColor }]}>
@@ -28,6 +43,11 @@ export default function InputBox({ icon, invalid, mono, trailing, onFocus, onBlu
         spellCheck={false}
         keyboardAppearance={scheme}
         placeholderTextColor={ink.faint}
+        value={value === undefined ? undefined : (typed ?? value)}
+        onChangeText={(text) => {
+          setTyped(text)
+          onChangeText?.(text)
+        }}
         onFocus={(event) => {
           setFocused(true)
           onFocus?.(event)

@@ -1,11 +1,11 @@
 import { useLayoutEffect, type ReactNode, type Ref } from 'react'
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 import { SPACE } from '@/lib/theme'
 import Button from './Button'
 import Divider from './Divider'
-import ErrorBoundary from './ErrorBoundary'
 import Portal from './layers/Portal'
+import SheetBody from './layers/SheetBody'
 import SheetPanel from './layers/SheetPanel'
 import Row from './Row'
 import Text from './Text'
@@ -37,18 +37,11 @@ export default function Sheet({ title, onClose, submit, footer, scrollRef, child
           <Button variant="bare" {...(submit ?? { label: 'Close', onPress: () => onClose() })} />
         </Row>
         <Divider />
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          <ErrorBoundary>{children}</ErrorBoundary>
-        </ScrollView>
+        <SheetBody ref={scrollRef}>{children}</SheetBody>
         {!!footer && (
           <>
             <Divider />
-            <View style={styles.body}>{footer}</View>
+            <View style={styles.footer}>{footer}</View>
           </>
         )}
       </SheetPanel>
@@ -58,7 +51,7 @@ export default function Sheet({ title, onClose, submit, footer, scrollRef, child
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.form, paddingVertical: 4 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.row },
   centred: { textAlign: 'center' },
-  body: { padding: SPACE.form, gap: SPACE.gutter },
+  footer: { padding: SPACE.form, gap: SPACE.gutter },
 })
