@@ -23,7 +23,7 @@ const ICON_OF: Record<keyof TabParams, IconName> = {
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { page, line, fill } = useTheme()
-  const gutters = useGutters(0)
+  const gutters = useGutters(4)
   const isLow = useWindowDimensions().height < LOW_WINDOW
   return (
     <View

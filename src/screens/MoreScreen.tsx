@@ -21,13 +21,13 @@ export default function MoreScreen() {
       <LinkCard
         icon="logs"
         title="System log"
-        hint="What the server is doing, as it happens"
+        hint="What the server is doing now"
         onPress={() => navigate('SystemLog')}
       />
       <LinkCard
         icon="power"
         title="Array and power"
-        hint="The array, the mover, reboot and shutdown"
+        hint="Array, mover, reboot and shutdown"
         onPress={() => navigate('Power')}
       />
       <LinkCard

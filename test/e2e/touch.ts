@@ -1,4 +1,6 @@
 const STEP_PX = 10
+/** A finger that lifts while moving makes a fling, and Chromium spends the next tap on stopping that. */
+const REST_MS = 200
 
 /** Puts a finger on the middle of an element, once that has come to rest. */
 export async function touch(locator) {
@@ -17,6 +19,7 @@ export async function touch(locator) {
         point.y += dy / steps
         await send('touchMove')
       }
+      await page.waitForTimeout(REST_MS)
     },
     lift: () => send('touchEnd', []),
   }

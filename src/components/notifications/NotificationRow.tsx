@@ -44,6 +44,10 @@ export default memo(function NotificationRow({ notification, now, swiped, onSwip
     onSwipe(undefined)
     if (choice) void actOnNotification(serverId, notification, choice.name)
   }
+  const open = () => {
+    onSwipe(undefined)
+    onOpen(notification)
+  }
   const renderActions = () => (
     <View style={styles.actions}>
       {swiped &&
@@ -70,7 +74,7 @@ export default memo(function NotificationRow({ notification, now, swiped, onSwip
       <Touchable
         accessibilityActions={choices.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-        onPress={() => !swiped && onOpen(notification)}
+        onPress={swiped ? undefined : open}
       >
         <Card style={styles.card}>
           <Row style={styles.heading}>

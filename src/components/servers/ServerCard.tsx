@@ -12,6 +12,8 @@ import type { ServerChoice } from './serverChoices'
 import ServerMenu from './ServerMenu'
 import ServerSummary from './ServerSummary'
 
+const NEVER_SCROLLS = { touchAction: 'none' }
+
 interface Props {
   server: SavedServer
   choices: ServerChoice[]
@@ -69,5 +71,5 @@ export default function ServerCard({ server, choices, lifted, onOpen, onDrag }: 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, marginBottom: SPACE.row },
   lifted: { transform: [{ scale: 1.02 }] },
-  handle: { marginLeft: -SPACE.row },
+  handle: { marginLeft: -SPACE.row, ...NEVER_SCROLLS },
 })

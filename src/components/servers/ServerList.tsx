@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react'
 import { AccessibilityInfo, StyleSheet } from 'react-native'
 import DraggableFlatList from 'react-native-draggable-flatlist'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import MergeOffer from '@/components/settings/MergeOffer'
 import Text from '@/components/Text'
 import { usePagePadding } from '@/components/usePagePadding'
 import { services } from '@/lib/services'
@@ -55,6 +56,7 @@ export default function ServerList({ onOpen }: Props) {
         dragHitSlop={{ right: 0, width: padding.paddingRight + TARGET + 1 }}
         onDragBegin={() => services().haptic('tap')}
         onDragEnd={({ from, to }) => move(from, to)}
+        ListHeaderComponent={MergeOffer}
         ListFooterComponent={
           <Text variant="hint" color="faint" style={styles.tip}>
             Touch and hold a server to edit or delete it.

@@ -7,7 +7,6 @@ import Row from '@/components/Row'
 import Text from '@/components/Text'
 import Touchable, { type TouchableProps } from '@/components/Touchable'
 import { useNow } from '@/components/useNow'
-import { authority } from '@/lib/address'
 import { formatAge, joinFacts } from '@/lib/format'
 import { serverStatus } from '@/lib/serverStatus'
 import { SPACE } from '@/lib/theme'
@@ -41,7 +40,7 @@ export default function ServerSummary({ server, active, children, ...button }: P
           <Chip tone={tone} label={label} />
         </Row>
         <Text variant="hint" color="faint">
-          {joinFacts(authority(server), seen)}
+          {joinFacts(server.host, seen)}
         </Text>
       </View>
     </Touchable>

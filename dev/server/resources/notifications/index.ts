@@ -75,11 +75,16 @@ export const notifications: Resource<NotificationsState> = {
     type Subscription { notificationAdded: Notification! }
   `,
 
-  // The mutations need a permission only from API 4.37.4 on.
-  permissions: {
+  permissions: (since) => ({
     'Query.notifications': 'NOTIFICATIONS: READ_ANY',
     'Subscription.notificationAdded': 'NOTIFICATIONS: READ_ANY',
-  },
+    ...(since('4.37.4') && {
+      'Mutation.archiveNotification': 'NOTIFICATIONS: UPDATE_ANY',
+      'Mutation.unreadNotification': 'NOTIFICATIONS: UPDATE_ANY',
+      'Mutation.archiveAll': 'NOTIFICATIONS: UPDATE_ANY',
+      'Mutation.deleteNotification': 'NOTIFICATIONS: DELETE_ANY',
+    }),
+  }),
 
   resolvers: (server) => ({
     Query: { notifications: () => ({}) },

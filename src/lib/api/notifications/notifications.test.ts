@@ -2,8 +2,9 @@ import fc from 'fast-check'
 import { encode } from 'html-entities'
 import { unwrap } from '@/lib/failure'
 import { noticesIn, notify } from '../../../../dev/server/resources/notifications'
-import { Unraid } from '../../../../dev/server/unraid'
+import { TEST_LOGIN } from '../../../../dev/testLogin'
 import { memoryLink } from '../../../../test/support/memoryLink'
+import { memoryServer } from '../../../../test/support/memoryServer'
 import { archiveNotification, deleteNotification, unarchiveNotification } from './commands'
 import { readNotificationCounts } from './counts'
 import { readNotifications } from './list'
@@ -15,10 +16,8 @@ describe.each(['4.25.3', '4.37.2'])('API %s', (apiVersion) => {
   const everyId = () => [...noticesIn(server, 'UNREAD'), ...noticesIn(server, 'ARCHIVE')].map(({ id }) => id)
 
   beforeEach(() => {
-    server = new Unraid({ apiVersion })
-    link = memoryLink(server)
+    ;({ server, api: link } = memoryServer({ apiVersion }))
   })
-  afterEach(() => server.powerOff())
 
   test('a notice reads as plain text, and an alert is counted', async () => {
     notify(server, {
@@ -61,6 +60,15 @@ describe.each(['4.25.3', '4.37.2'])('API %s', (apiVersion) => {
     server.faults.rewrite = () => (server.reachable = false)
     expect(await deleteNotification(link, notice)).toMatchObject({ failure: { kind: 'unreachable' } })
   })
+})
+
+test('from API 4.37.4, a read-only key is told which permission Delete needs', async () => {
+  const { server } = memoryServer({ apiVersion: '4.37.4' })
+  const refused = await deleteNotification(
+    memoryLink(server, { key: TEST_LOGIN.viewerKey }),
+    noticesIn(server, 'UNREAD')[0],
+  )
+  expect(refused.failure.message).toContain('NOTIFICATIONS: DELETE_ANY')
 })
 
 test('text that was escaped for a page comes back as it was', () => {
