@@ -1,16 +1,15 @@
-import { execFileSync, spawnSync } from 'node:child_process'
+import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { appendFileSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { test } from '@playwright/test'
-import { freePort, requireProgram, startProgram } from './programs'
+import { canIsolate, ISOLATION_NEEDS, startIsolated } from './isolated'
+import { freePort, requireProgram } from './programs'
 
-// sshd sees its own accounts and PAM rules through mounts that only it has, so the machine's stay untouched.
-// It also has its own process ids, so that every session ends with it.
-const NAMESPACES = ['--mount', '--pid', '--fork', '--kill-child', '--mount-proc']
+// Only this sshd sees these accounts and PAM rules.
 const ENTER = `for name in passwd shadow pam.d profile; do mount --bind "$1/$name" "/etc/$name"; done
-mount -t tmpfs tmpfs /var/log; mount -t tmpfs tmpfs /run; mkdir /run/sshd
+mkdir /run/sshd
 exec "$2" -D -e -f "$1/sshd_config"`
 
 /**
@@ -19,8 +18,7 @@ exec "$2" -D -e -f "$1/sshd_config"`
  */
 export async function startSshd({ env = {}, config = [], hostKeyType = 'ed25519' } = {}) {
   const [program] = ['sshd', 'ssh-keygen', 'openssl', 'unshare'].map(requireProgram)
-  const isolates = process.getuid() === 0 && spawnSync('unshare', [...NAMESPACES, 'true']).status === 0
-  test.skip(!isolates && !process.env.CI, 'A private sshd needs root, with the right to make a mount namespace.')
+  test.skip(!canIsolate() && !process.env.CI, `A private sshd needs ${ISOLATION_NEEDS}.`)
 
   const folder = mkdtempSync(join(tmpdir(), 'belfry-sshd-'))
   const path = (name) => join(folder, name)
@@ -57,13 +55,7 @@ export async function startSshd({ env = {}, config = [], hostKeyType = 'ed25519'
     return execFileSync('ssh-keygen', ['-lf', path('host_key.pub')], { encoding: 'utf8' }).split(' ')[1]
   }
   const hostKey = makeHostKey()
-  const { child, stop, output } = await startProgram(
-    'unshare',
-    [...NAMESPACES, 'sh', '-ec', ENTER, 'sh', folder, program],
-    {
-      ready: () => existsSync(path('pid')),
-    },
-  )
+  const { stop, output } = await startIsolated(ENTER, [folder, program], { ready: () => existsSync(path('pid')) })
   return {
     host: '127.0.0.1',
     port,
@@ -77,8 +69,6 @@ export async function startSshd({ env = {}, config = [], hostKeyType = 'ed25519'
     authorize: (line) => appendFileSync(path('authorized_keys'), `${line}\n`),
     log: output,
     async stop() {
-      // unshare heeds no gentler signal.
-      child.kill('SIGKILL')
       await stop()
       rmSync(folder, { recursive: true, force: true })
     },

@@ -91,7 +91,7 @@ export class LoginSession extends SshClientSession {
       { kind: 'hostKey', reason: hostKey ? 'changed' : 'unknown', fingerprint, host, port },
       hostKey
         ? `The SSH host key of ${hostAndPort(this.login)} has changed. Your login was not sent.`
-        : `Confirm the SSH host key of ${hostAndPort(this.login)} before Belfry logs in.`,
+        : `${hostAndPort(this.login)} is new to Belfry, which logs in only once you trust its SSH host key.`,
     )
   }
 

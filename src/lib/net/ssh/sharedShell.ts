@@ -1,5 +1,5 @@
 import { withDeadline } from '@/lib/deadline'
-import { fail, FailureError, toFailure } from '@/lib/failure'
+import { FailureError, toFailure } from '@/lib/failure'
 import { createByteStream } from '@/lib/net/byteStream'
 import type { ByteStream } from '@/types/net'
 import type { Failure } from '@/types/result'
@@ -82,10 +82,7 @@ class SharedShell implements OwnedShell {
   private async openChannel(purpose: Purpose, signal: AbortSignal): Promise<Channel> {
     if (signal.aborted || this.closed) failDropped()
     const connection = await this.connected(purpose)
-    const channel = await connection.open(purpose, signal)
-    if (channel) return channel
-    if (connection.proven) return this.openChannel(purpose, signal)
-    fail({ kind: 'refusal' }, 'The server took the SSH login, but opened no session.')
+    return (await connection.open(purpose, signal)) ?? this.openChannel(purpose, signal)
   }
 
   private async connected(purpose: Purpose): Promise<SshConnection> {

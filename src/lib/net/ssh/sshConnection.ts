@@ -26,7 +26,7 @@ export type Purpose =
 /** One TCP connection to sshd, from its dialling to its end. */
 export class SshConnection {
   /** It has opened a channel before, so a failure to open the next is its own and not the server's rule. */
-  proven = false
+  private proven = false
   private readonly session: LoginSession
   private retired = false
   private keepalive: ReturnType<typeof setInterval> | undefined
@@ -50,15 +50,15 @@ export class SshConnection {
 
   async connect(): Promise<void> {
     try {
-      await withDeadline(() => this.logIn())
+      const wire = await withDeadline(() => this.logIn())
+      if (this.usable) this.keepAlive(wire)
     } catch (error) {
       this.close()
       throw error
     }
-    if (this.usable) this.keepAlive()
   }
 
-  /** Gives nothing if this connection can take no more sessions, and then nothing has been run. */
+  /** Gives nothing if a new connection may do better. Nothing has been run then. */
   async open(purpose: Purpose, signal: AbortSignal): Promise<Channel | undefined> {
     const message =
       purpose.kind === 'tunnel'
@@ -70,7 +70,10 @@ export class SshConnection {
     } catch (error) {
       if (purpose.kind === 'tunnel' && error instanceof SshChannelError) failTunnel(purpose.target, error.reason)
       this.retire()
-      return undefined
+      if (this.proven) return undefined
+      if (error instanceof SshChannelError)
+        fail({ kind: 'refusal' }, 'The server took the SSH login, but opened no session.')
+      failDropped()
     }
     this.proven = true
     const channel = new Channel(opened, purpose.kind === 'stream' && !purpose.terminal)
@@ -95,13 +98,14 @@ export class SshConnection {
     this.session.dispose()
   }
 
-  private async logIn(): Promise<void> {
+  private async logIn(): Promise<Wire> {
     const { session, login } = this
     const { sockets } = services()
     const endpoint = { host: login.host, port: login.port }
     const stream = await sockets.connectTcp(endpoint).catch((error) => failDial(endpoint, error))
     if (session.isClosed) stream.close()
-    await session.connect(new Wire(stream)).catch((error) => failHandshake(endpoint, error, !!session.remoteVersion))
+    const wire = new Wire(stream)
+    await session.connect(wire).catch((error) => failHandshake(endpoint, error, !!session.remoteVersion))
     await session.logIn().catch((error) => {
       if (error instanceof FailureError) throw error
       // At its limit of tries, sshd says no by hanging up with a protocol error.
@@ -109,6 +113,7 @@ export class SshConnection {
       if (session.isClosed) failDropped()
       throw error
     })
+    return wire
   }
 
   /** Takes no new work, and hangs up when what it has is done. */
@@ -118,17 +123,16 @@ export class SshConnection {
   }
 
   /** The library's own keepalive sets a timer for every packet, and leaves one behind when the connection drops. */
-  private keepAlive(): void {
-    const { session } = this
-    let heard = session.metrics.messagesReceived
+  private keepAlive(wire: Wire): void {
+    const ping = () => this.session.sendMessage(new SessionRequestMessage('keepalive@openssh.com', true))
+    let heard = wire.bytesReceived
     let silences = 0
     this.keepalive = setInterval(() => {
-      silences = session.metrics.messagesReceived === heard ? silences + 1 : 0
-      heard = session.metrics.messagesReceived
+      silences = wire.bytesReceived === heard ? silences + 1 : 0
+      heard = wire.bytesReceived
       if (silences >= SILENCES_TO_CLOSE) this.close()
       else if (silences >= SILENCES_TO_RETIRE) this.retire()
-      else if (silences > 0)
-        void attempt(() => session.request(new SessionRequestMessage('keepalive@openssh.com', true)))
+      else if (silences > 0) void attempt(ping)
     }, KEEPALIVE_MS)
   }
 }

@@ -3,13 +3,17 @@ import type { ByteStream } from '@/types/net'
 
 /** A ByteStream as the SSH library reads and writes it. */
 export class Wire extends BaseStream {
+  bytesReceived = 0
   private readonly stream: ByteStream
 
   constructor(stream: ByteStream) {
     super()
     this.stream = stream
-    // The library takes an empty buffer for the end of the stream.
-    stream.onData((bytes) => bytes.length > 0 && this.onData(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)))
+    stream.onData((bytes) => {
+      this.bytesReceived += bytes.length
+      // The library takes an empty buffer for the end of the stream.
+      if (bytes.length > 0) this.onData(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length))
+    })
     stream.onClose(() => this.onEnd())
   }
 
