@@ -13,7 +13,8 @@ export default function SystemStrips() {
   const lastSeenAt = useServer()?.lastSeenAt
   // A server that does not answer may be off, so its uptime stops at the last contact.
   const upUntil = useAnswering() ? now : Date.parse(lastSeenAt ?? '')
-  const uptime = formatDuration(bootedAt && (upUntil - bootedAt) / 1000)
+  const upSeconds = (upUntil - (bootedAt ?? NaN)) / 1000
+  const uptime = upSeconds < 60 ? 'Just started' : formatDuration(upSeconds)
 
   if (system.failure) return <QueryState compact view={system} what="the uptime and processor" />
   return (

@@ -9,7 +9,7 @@ import { fromNetwork, LAN_INTERFACES } from './metrics'
 const CLOCK = '/proc/uptime'
 const counterOf = (name: string, direction: 'rx' | 'tx') => `/sys/class/net/${name}/statistics/${direction}_bytes`
 
-const COUNTERS = sh`grep -H . ${CLOCK} ${LAN_INTERFACES.map((name) => [counterOf(name, 'rx'), counterOf(name, 'tx')])}`
+const COUNTERS = sh`grep . ${CLOCK} ${LAN_INTERFACES.map((name) => [counterOf(name, 'rx'), counterOf(name, 'tx')])}`
 
 const numbersByFile = (output: string) =>
   new Map([...output.matchAll(/^(\/[^:\n]+):([\d.]+)/gm)].map(([, file, number]) => [file, Number(number)]))
