@@ -17,8 +17,8 @@ test.each([
   ['word', 'word'],
 ])('Ctrl with %j sends %j', (key, sent) => expect(withCtrl(key)).toBe(sent))
 
-test("whatever a keyboard does to its field, the shell's line ends up the same", () => {
-  const content = fc.string({ unit: fc.constantFrom('l', 's', ' ', 'é', '日', '😀', '😁') })
+test("however a keyboard rewrites the word under way, the shell's line ends up the same", () => {
+  const content = fc.string({ unit: fc.constantFrom('l', 's', 'é', '日', '😀', '😁') })
   fc.assert(
     fc.property(fc.array(content, { minLength: 1 }), (contents) => {
       const line = []

@@ -1,3 +1,4 @@
+import { editBetween } from '@/lib/textEdit'
 import type { ArrowKey, TerminalKey } from '@/types/terminal'
 
 const ESC = '\x1b'
@@ -21,10 +22,8 @@ export function withCtrl(text: string): string {
 
 /** The keystrokes that turn one content of a text field into another. */
 export function keystrokesBetween(before: string, after: string): string {
-  const [old, current] = [[...before], [...after]]
-  let same = 0
-  while (same < old.length && old[same] === current[same]) same++
-  return DEL.repeat(old.length - same) + current.slice(same).join('').replaceAll('\n', '\r').replaceAll('\xa0', ' ')
+  const { erased, typed } = editBetween(before, after)
+  return DEL.repeat([...erased].length) + typed.replaceAll('\n', '\r').replaceAll('\xa0', ' ')
 }
 
 /** Without its control characters, pasted text can neither end the paste's brackets nor press keys. */

@@ -118,6 +118,19 @@ test.describe('the host terminal', () => {
     expect(shellsOf(server)[1].input).toContain('\x1b[D')
   })
 
+  test('comes back with its text and its session when its page is killed', async ({ server, terminal }) => {
+    const [shell] = shellsOf(server)
+    await shell.write('\nkept\n\x1b[5n')
+    await expect.poll(() => shell.input).toBe('\x1b[0n')
+    await terminal.screen.evaluate((screen) => {
+      screen.remove()
+      setTimeout(() => location.reload())
+    })
+    await terminal.shows('kept')
+    await terminal.press('Slash')
+    await expect.poll(() => shell.input).toBe('\x1b[0n/')
+  })
+
   test('says when the shell was left', async ({ page }) => {
     await page.keyboard.press('Control+d')
     await expect(page.getByText('The session ended.')).toBeVisible()
@@ -135,6 +148,14 @@ test.describe('the host terminal', () => {
     )
     expect({ fetched, dialogs }).toEqual({ fetched: false, dialogs: [] })
   })
+})
+
+test('behind the app lock, the terminal gives up the keyboard', async ({ app, terminal }) => {
+  await app.open({ ssh: true, settings: { appLock: true } })
+  await terminal.open()
+  await expect(terminal.frame.locator('textarea')).toBeFocused()
+  await app.toBackground()
+  await expect(terminal.frame.locator('textarea')).not.toBeFocused()
 })
 
 test.describe("a container's console", () => {

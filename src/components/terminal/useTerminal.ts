@@ -4,6 +4,7 @@ import { useStore } from 'zustand'
 import { copyText } from '@/components/copyText'
 import { useEmbeddedPage } from '@/components/useEmbeddedPage'
 import { useHasSsh, useServerId } from '@/queries/server'
+import { useLockStore } from '@/stores/lockStore'
 import { useSettingsStore } from '@/stores/settingsStore'
 import { TerminalSession } from '@/stores/terminalSession'
 import type { ConsoleTarget, FromTerminal, ToTerminal } from '@/types/terminal'
@@ -16,6 +17,8 @@ export function useTerminal(container: ConsoleTarget | undefined) {
   const hasSsh = useHasSsh()
   const fontSize = useSettingsStore((settings) => settings.terminalFontSize)
   const [session] = useState(() => new TerminalSession(serverId, container))
+  const state = useStore(session.store)
+  const locked = useLockStore((lock) => lock.locked)
   const [pagesLoaded, countPage] = useReducer((count: number) => count + 1, 0)
 
   const { view, send } = useEmbeddedPage<ToTerminal, FromTerminal>({
@@ -48,5 +51,10 @@ export function useTerminal(container: ConsoleTarget | undefined) {
     if (hasSsh && session.store.getState().end?.cause === 'failed') session.reconnect()
   }, [hasSsh, session])
 
-  return { ...useStore(session.store), view, send, reconnect: () => session.reconnect() }
+  // The lock only covers the page, which would go on taking keys.
+  useEffect(() => {
+    if (locked && state.focused) send({ type: 'keyboard', shown: false })
+  }, [locked, state.focused, send])
+
+  return { ...state, view, send, reconnect: () => session.reconnect() }
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 import { Keyboard, Platform, StyleSheet, TextInput } from 'react-native'
 import type { GuestKeyboard } from '@/lib/vnc/keyboard'
 import { KEY } from '@/lib/vnc/keys'
-import { FIELD_PADDING } from '@/lib/vnc/textEdit'
+import { FIELD_PADDING } from '@/lib/textEdit'
 
 const AFTER_PADDING = { start: FIELD_PADDING.length, end: FIELD_PADDING.length }
 

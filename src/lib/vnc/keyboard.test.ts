@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { GuestInput } from '../../../dev/server/resources/vms/guestInput'
 import { GuestKeyboard, MAX_PASTE_LENGTH } from './keyboard'
 import { chordsFor, KEY } from './keys'
-import { FIELD_PADDING } from './textEdit'
+import { FIELD_PADDING } from '@/lib/textEdit'
 
 function setUp() {
   const guest = new GuestInput()

@@ -2,7 +2,7 @@ import { pause } from '@/lib/deadline'
 import { counted } from '@/lib/format'
 import type { VncInput } from '@/types/vnc'
 import { chordsFor, KEY, type Chord } from './keys'
-import { editBetween } from './textEdit'
+import { editBetween } from '@/lib/textEdit'
 
 export const MAX_PASTE_LENGTH = 2000
 /** QEMU hands the guest one key event every 10 ms, and drops what overflows its queue. */
