@@ -15,6 +15,8 @@ test('a wrong password asks again, and a right one is saved only if asked', asyn
   await viewer.enterPassword('not-this')
   await expect(page.getByText('Wrong password. Try again.')).toBeVisible()
   await app.shot('vnc-password')
+  await viewer.enterPassword(` ${guest.screen.password}`)
+  await expect(page.getByText('It starts or ends with a space.')).toBeVisible()
   await viewer.enterPassword(guest.screen.password)
   await viewer.connected()
   await expect.poll(viewer.colorCount).toBeGreaterThan(50)
@@ -98,7 +100,7 @@ test('without SSH it asks first, and for the port', async ({ page, app, server }
     await viewer.button('Connect').tap()
   }
   await tryPort('70000')
-  await expect(page.getByText('Enter a port from 1 to 65535.')).toBeVisible()
+  await expect(page.getByText('A port is a number from 1 to 65535.')).toBeVisible()
   await app.shot('vnc-direct')
   await tryPort(String(server.ports.ssh))
   await expect(page.getByText('What that port sends is not VNC')).toBeVisible()

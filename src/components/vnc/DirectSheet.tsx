@@ -6,7 +6,7 @@ import Sheet from '@/components/Sheet'
 import NeedsSsh from '@/components/ssh/NeedsSsh'
 import Text from '@/components/Text'
 import { hostAndPort } from '@/lib/address'
-import { addressSchema } from '@/lib/serverSchema'
+import { isPort, PORT_PROBLEM, tidy } from '@/lib/serverForm/hostInput'
 import type { VncState } from '@/types/vnc'
 
 interface Props {
@@ -19,9 +19,8 @@ export default function DirectSheet({ asked: { why, host, port, portKnown }, onA
   const [text, setText] = useState(port ? String(port) : '')
   const [tried, setTried] = useState(false)
   // Unraid's VM page writes it as "VNC:5900".
-  const digits = /^\s*(?:vnc)?\s*:?\s*(\d+)\s*$/i.exec(text)?.[1]
-  const typed = addressSchema.shape.port.safeParse(Number(digits)).data
-  const submit = () => (typed ? onAgree(typed) : setTried(true))
+  const typed = tidy(text).replace(/^(vnc)?\s*:\s*/i, '')
+  const submit = () => (isPort(typed) ? onAgree(Number(typed)) : setTried(true))
   return (
     <Sheet title="Connect directly?" onClose={onCancel} submit={{ label: 'Connect', onPress: submit }}>
       <Text color="supporting">{why}</Text>
@@ -36,7 +35,7 @@ export default function DirectSheet({ asked: { why, host, port, portKnown }, onA
         <Field
           label="VNC port"
           hint={`On ${host}. Unraid's VMs page shows it under Graphics, such as VNC:5900. It can change at each start.`}
-          error={tried && !typed ? 'Enter a port from 1 to 65535.' : undefined}
+          error={tried && !isPort(typed) ? PORT_PROBLEM : undefined}
           keyboardType="number-pad"
           value={text}
           onChangeText={setText}

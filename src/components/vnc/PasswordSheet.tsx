@@ -4,7 +4,10 @@ import Sheet from '@/components/Sheet'
 import SwitchRow from '@/components/SwitchRow'
 import type { VncState } from '@/types/vnc'
 
-const WRONG = { typed: 'Wrong password. Try again.', saved: 'The saved password no longer works.' }
+function complaint(wrong: 'typed' | 'saved', password: string): string {
+  if (wrong === 'saved') return 'The saved password no longer works.'
+  return `Wrong password. ${password === password.trim() ? 'Try again.' : 'It starts or ends with a space.'}`
+}
 
 interface Props {
   asked: VncState & { step: 'askPassword' }
@@ -31,7 +34,7 @@ export default function PasswordSheet({ asked, onSubmit, onCancel }: Props) {
         autoFocus
         label="Password"
         hint="The VM Console Password set in Unraid, not the guest's own login."
-        error={asked.wrong && password === tried ? WRONG[asked.wrong] : undefined}
+        error={asked.wrong && password === tried ? complaint(asked.wrong, password) : undefined}
         value={password}
         onChangeText={(text) => setPassword(text.replace(/[\r\n]/g, ''))}
         returnKeyType="go"

@@ -36,11 +36,11 @@ function gesturesFor(touchpad: Touchpad) {
     .runOnJS(true)
     .onTouchesDown(({ allTouches: [first], numberOfTouches }) => {
       if (first) touch.from = { x: first.x, y: first.y }
-      touch.spread = 1
+      if (numberOfTouches === 1) touch.spread = 1
       touchpad.fingersDown(numberOfTouches)
     })
-    .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
-      touch.spread = scale
+    .onChange(({ focalX: x, focalY: y, scaleChange, numberOfPointers }) => {
+      touch.spread *= scaleChange
       if (numberOfPointers === 2) touchpad.moveTwo({ x, y }, touch.spread)
     })
   const twoFingers = Gesture.Pan()

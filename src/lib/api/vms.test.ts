@@ -1,21 +1,15 @@
 import { fail, unwrap } from '@/lib/failure'
-import { Unraid } from '../../../dev/server/unraid'
-import { memoryLink } from '../../../test/support/memoryLink'
-import { memoryShell } from '../../../test/support/memoryShell'
+import { memoryServer } from '../../../test/support/memoryServer'
 import { askVmToShutDown, readVmDetails } from './libvirt'
 import { changeVm, readVms } from './vms'
 import { openVncTunnel } from './vncTunnel'
 
 let server, link, windows
 beforeEach(() => {
-  server = new Unraid()
-  link = memoryLink(server, { shell: memoryShell(server) })
+  ;({ server, ssh: link } = memoryServer())
   windows = server.state.vms.guests[0]
 })
-afterEach(() => {
-  jest.useRealTimers()
-  return server.powerOff()
-})
+afterEach(() => jest.useRealTimers())
 
 test('a null or an unknown value spoils only its own part of the list', async () => {
   server.faults.rewrite = ({ data }) => {

@@ -14,7 +14,7 @@ const at = (x, y) => ({ x, y })
 
 function zoomIn(pad) {
   pad.fingersDown(2)
-  pad.moveTwo(at(200, 250), 4)
+  for (const spread of [1, 4]) pad.moveTwo(at(200, 250), spread)
   pad.fingersDown(1)
 }
 
@@ -72,6 +72,14 @@ test('two fingers that travel together scroll, and never zoom as well', () => {
   pad.tap(at(200, 300))
   expect(of('wheel')).toEqual(Array(3).fill({ type: 'wheel', x: 400, y: 400, right: 0, down: 1 }))
   expect([of('place').length, of('pointer').length]).toEqual([1, 0])
+})
+
+test('a finger that is put back in the middle of a pinch makes no jump', () => {
+  const { pad, of } = setUp()
+  zoomIn(pad)
+  pad.fingersDown(2)
+  for (const spread of [4, 6]) pad.moveTwo(at(200, 250), spread)
+  expect(of('place').map(({ scale }) => scale)).toEqual([0.5, 2, 3])
 })
 
 test('a reconnection keeps the zoom, and a new resolution shows whole', () => {

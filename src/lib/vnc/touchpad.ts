@@ -76,16 +76,17 @@ export class Touchpad {
     stroke.last = to
   }
 
-  /** `spread` is the gap between the fingers, as a multiple of what it was when they came down. */
+  /** `spread` is the gap between the fingers, in any unit. */
   moveTwo(middle: Point, spread: number): void {
-    const stroke = (this.stroke ??= { does: 'undecided', first: middle, last: middle, spread: 1 })
+    const stroke = (this.stroke ??= { does: 'undecided', first: middle, last: middle, spread })
     if (!this.view || !('spread' in stroke)) return
+    const growth = spread / stroke.spread
     if (stroke.does === 'undecided') {
-      if (Math.max(spread, 1 / spread) > PINCH_RATIO) stroke.does = 'zoom'
+      if (Math.max(growth, 1 / growth) > PINCH_RATIO) stroke.does = 'zoom'
       else if (distance(stroke.first, middle) >= NOTCH) stroke.does = 'scroll'
     }
     if (stroke.does === 'zoom') {
-      this.place(moved(this.view, stroke.last, middle, spread / stroke.spread))
+      this.place(moved(this.view, stroke.last, middle, growth))
       Object.assign(stroke, { last: middle, spread })
     }
     while (stroke.does === 'scroll') {
