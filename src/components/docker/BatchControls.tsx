@@ -40,7 +40,7 @@ export default memo(function BatchControls({ containers }: Props) {
           <Text role="heading" variant="title">
             Containers
           </Text>
-          <CountBadge count={containers.length} />
+          {containers.length > 0 && <CountBadge count={containers.length} />}
         </Row>
         <Row>
           <Button

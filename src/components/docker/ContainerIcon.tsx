@@ -4,6 +4,7 @@ import Text from '@/components/Text'
 import { useTheme } from '@/components/useTheme'
 import { RADIUS, tint } from '@/lib/theme'
 import { useContainerIcon } from '@/queries/containerIcons'
+import { useConnection } from '@/queries/server'
 
 const SIDE = 36
 
@@ -17,33 +18,40 @@ interface Props {
   name: string
 }
 
-export default function ContainerIcon({ name }: Props) {
-  const theme = useTheme()
-  const uri = useContainerIcon(name)
-  const [broken, setBroken] = useState<string>()
-  if (uri && uri !== broken) {
-    return (
-      <Image
-        aria-hidden
-        source={{ uri }}
-        resizeMode="contain"
-        fadeDuration={0}
-        onError={() => setBroken(uri)}
-        style={styles.icon}
-      />
-    )
-  }
+function Initials({ name }: Props) {
+  const backgroundColor = tint(useTheme(), 'grey')
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       variant="name"
       color="supporting"
-      style={[styles.icon, styles.initials, { backgroundColor: tint(theme, 'grey') }]}
+      style={[styles.icon, styles.initials, { backgroundColor }]}
     >
       {initialsOf(name)}
     </Text>
   )
+}
+
+function Picture({ name }: Props) {
+  const uri = useContainerIcon(name)
+  const [broken, setBroken] = useState<string>()
+  if (!uri || uri === broken) return <Initials name={name} />
+  return (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      resizeMode="contain"
+      fadeDuration={0}
+      onError={() => setBroken(uri)}
+      style={styles.icon}
+    />
+  )
+}
+
+export default function ContainerIcon({ name }: Props) {
+  const mayHaveOne = useConnection(({ ssh }) => ssh !== 'none')
+  return mayHaveOne ? <Picture name={name} /> : <Initials name={name} />
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ListRenderItem } from '@shopify/flash-list'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import NeedsSsh from '@/components/ssh/NeedsSsh'
+import QueryState from '@/components/QueryState'
 import ScreenList from '@/components/ScreenList'
 import { arrangeContainers, isUp, type ListChoices, type ListItem } from '@/lib/containerList'
 import { hasUpdate, type UpdateTable } from '@/lib/containerUpdates'
@@ -12,6 +13,7 @@ import { SPACE } from '@/lib/theme'
 import { useLacksExtras } from '@/queries/containers'
 import { useRanking, useStatsFeed } from '@/queries/containerStats'
 import { useServerId } from '@/queries/server'
+import type { QueryView } from '@/queries/useServerQuery'
 import { useFavouritesStore } from '@/stores/favouritesStore'
 import type { Container } from '@/types/container'
 import BatchControls from './BatchControls'
@@ -22,21 +24,25 @@ import UpdateAllStrip from './UpdateAllStrip'
 
 const EXTRAS_NOTE = `Stats, pause and updates need SSH, or Unraid API ${API_SINCE.dockerExtras}.`
 const EVERYTHING: ListChoices = { search: '', filter: 'all', sort: 'name' }
+const NO_CONTAINERS: Container[] = []
+const NONE = { title: 'No containers', hint: 'Add one on the Apps or Docker page in Unraid, and it will show here.' }
+const OFF = { title: 'Docker is off', hint: 'Start the array, and enable Docker in Unraid under Settings → Docker.' }
 const NO_MATCH = { icon: 'search', title: 'No containers match' } as const
 const NO_UPDATES = { icon: 'update', title: 'No updates are waiting' } as const
+/** About two rows. */
+const DRAWN_AHEAD = 220
 
 const keyOf = (item: ListItem) => ('group' in item ? `${item.group}/${item.title}` : item.name)
 const typeOf = (item: ListItem) => ('group' in item ? 'heading' : 'container')
 
 interface Props {
-  containers: Container[]
+  view: QueryView<Container[] | null>
   updates: UpdateTable | undefined
-  /** Above everything else. */
-  notice: ReactNode
   onOpen(name: string): void
 }
 
-export default function ContainerList({ containers, updates, notice, onOpen }: Props) {
+export default function ContainerList({ view, updates, onOpen }: Props) {
+  const containers = view.data ?? NO_CONTAINERS
   const serverId = useServerId()
   const lacksExtras = useLacksExtras()
   const [choices, setChoices] = useState(EVERYTHING)
@@ -65,32 +71,41 @@ export default function ContainerList({ containers, updates, notice, onOpen }: P
     [updates, byLoad, onOpen],
   )
 
+  // The controls are drawn while the list loads, so that its arrival has only rows to draw.
+  const header = (containers.length > 0 || view.loading) && (
+    <View style={styles.header}>
+      {view.failure && <QueryState view={view} what="containers" />}
+      <BatchControls containers={containers} />
+      {lacksExtras && <NeedsSsh what={EXTRAS_NOTE} />}
+      <ListControls
+        choices={choices}
+        anyPaused={containers.some(({ state }) => state === 'paused')}
+        updateCount={outdated.length}
+        canSort={!lacksExtras}
+        onChange={setChoices}
+      />
+      {choices.filter === 'updates' && <UpdateAllStrip outdated={outdated} />}
+    </View>
+  )
+  const empty =
+    containers.length > 0 ? (
+      <EmptyState {...(choices.filter === 'updates' && outdated.length === 0 ? NO_UPDATES : NO_MATCH)}>
+        <Button label="Show all" onPress={() => setChoices({ ...EVERYTHING, sort: choices.sort })} />
+      </EmptyState>
+    ) : (
+      <QueryState view={view} what="containers">
+        {(none) => <EmptyState icon="container" {...(none ? NONE : OFF)} />}
+      </QueryState>
+    )
   return (
     <ScreenList
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {notice}
-          <BatchControls containers={containers} />
-          {lacksExtras && <NeedsSsh what={EXTRAS_NOTE} />}
-          <ListControls
-            choices={choices}
-            anyPaused={containers.some(({ state }) => state === 'paused')}
-            updateCount={outdated.length}
-            canSort={!lacksExtras}
-            onChange={setChoices}
-          />
-          {choices.filter === 'updates' && <UpdateAllStrip outdated={outdated} />}
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState {...(choices.filter === 'updates' && outdated.length === 0 ? NO_UPDATES : NO_MATCH)}>
-          <Button label="Show all" onPress={() => setChoices({ ...EVERYTHING, sort: choices.sort })} />
-        </EmptyState>
-      }
+      drawDistance={DRAWN_AHEAD}
+      ListHeaderComponent={header || null}
+      ListEmptyComponent={empty}
     />
   )
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import IconButton from '@/components/IconButton'
 import Row from '@/components/Row'
@@ -21,7 +21,7 @@ interface Props {
   onChange(choices: ListChoices): void
 }
 
-export default function ListControls({ choices, anyPaused, updateCount, canSort, onChange }: Props) {
+export default memo(function ListControls({ choices, anyPaused, updateCount, canSort, onChange }: Props) {
   const [sorting, setSorting] = useState(false)
   const toggleSorting = () => {
     setSorting(!sorting)
@@ -64,7 +64,7 @@ export default function ListControls({ choices, anyPaused, updateCount, canSort,
       />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   line: { columnGap: 4 },

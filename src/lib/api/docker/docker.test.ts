@@ -3,9 +3,7 @@ import { pause } from '@/lib/deadline'
 import { unwrap } from '@/lib/failure'
 import { findContainer } from '../../../../dev/server/resources/docker/model'
 import { OS_VERSIONS } from '../../../../dev/server/state'
-import { Unraid } from '../../../../dev/server/unraid'
-import { memoryLink } from '../../../../test/support/memoryLink'
-import { memoryShell } from '../../../../test/support/memoryShell'
+import { memoryServer } from '../../../../test/support/memoryServer'
 import { commandContainer } from './control'
 import { readContainerDetail, readStartedAt } from './detail'
 import { readIcons } from './icons'
@@ -16,11 +14,11 @@ import { readUpdates } from './updates'
 
 let server, link
 function connect(apiVersion = '4.37.2', ssh = true) {
-  server = new Unraid({ apiVersion })
+  const started = memoryServer({ apiVersion })
+  server = started.server
   server.state.docker.pullMs = 50
-  link = memoryLink(server, { shell: ssh ? memoryShell(server) : undefined })
+  link = ssh ? started.ssh : started.api
 }
-afterEach(() => server.powerOff())
 
 const fake = (name) => findContainer(server, name)
 const listed = async (name) => unwrap(await readContainers(link)).find((container) => container.name === name)

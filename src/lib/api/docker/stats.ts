@@ -10,6 +10,7 @@ import type { ServerLink } from '@/types/link'
 import type { Unsubscribe } from '@/types/net'
 import { READ_DOCKER } from './wire'
 
+const ID_LENGTH = 64
 /** The command itself samples for about two seconds. */
 const HOST_REST_MS = 1000
 const HOST_STATS = sh`docker stats --no-stream --no-trunc --format ${'{{.ID}};{{.CPUPerc}};{{.MemUsage}}'}`
@@ -23,13 +24,16 @@ const STATS = defineOperation({
   }),
 })
 
-const SIZE = /^(\d+(?:\.\d+)?) ?(?:([kmgtp])(i)?)?b$/
+/** Use and limit, as Docker prints them: "1.2GiB / 15.5GiB", or "4.1kB / 2GB". */
+const MEMORY = /^ *(\d+(?:\.\d+)?) ?(\w+) *\/ *(\d+(?:\.\d+)?) ?(\w+)/
+const UNIT_BYTES = new Map<unknown, number>([
+  ...['B', 'kB', 'MB', 'GB', 'TB'].map((unit, step) => [unit, 1000 ** step] as const),
+  ...['B', 'KiB', 'MiB', 'GiB', 'TiB'].map((unit, step) => [unit, 1024 ** step] as const),
+])
 
-/** "1.2GiB" and "4.1kB", as Docker prints sizes. */
-function bytesIn(text = ''): number | undefined {
-  const [, figure, prefix, binary] = SIZE.exec(text.trim().toLowerCase()) ?? []
-  const bytes = Number(figure) * (binary ? 1024 : 1000) ** (prefix ? 'kmgtp'.indexOf(prefix) + 1 : 0)
-  return Number.isFinite(bytes) ? Math.round(bytes) : undefined
+function bytesIn(figure?: string, unit?: string): number | undefined {
+  const unitBytes = UNIT_BYTES.get(unit)
+  return unitBytes && Math.round(Number(figure) * unitBytes)
 }
 
 export interface StatsListener {
@@ -40,9 +44,11 @@ export interface StatsListener {
 
 function passOn(listener: StatsListener, idText = '', cpuPct?: number, memUsage?: string): void {
   // The first row of each refresh has the terminal's cursor codes in front of its id.
-  const id = idText.trimEnd().slice(-64)
-  if (!/^[0-9a-f]{64}$/.test(id)) return
-  const [memB, memLimitB] = memUsage?.split('/').map((part) => bytesIn(part)) ?? []
+  const id = idText.slice(-ID_LENGTH)
+  if (id.length < ID_LENGTH) return
+  const sizes = MEMORY.exec(memUsage ?? '')
+  const memB = bytesIn(sizes?.[1], sizes?.[2])
+  const memLimitB = bytesIn(sizes?.[3], sizes?.[4])
   // For a container that it has not measured, Docker prints "--" or zeros, and the API makes 0% of both.
   const isUnmeasured = memUsage !== undefined && !memLimitB
   listener.sample(id, isUnmeasured ? {} : { cpuPct: Number.isFinite(cpuPct) ? cpuPct : undefined, memB, memLimitB })
