@@ -3,7 +3,7 @@ import { readContainerStatuses } from '@/lib/api/docker/list'
 import { findingsIn, gapsIn, type Finding, type ServerFacts } from '@/lib/attention'
 import { withHostDisks } from '@/lib/diskRules'
 import { useSettingsStore } from '@/stores/settingsStore'
-import { restoreCache } from './cache'
+import { cacheOf, restoreCache } from './cache'
 import { upsQuery } from './dashboard'
 import { NOTIFICATION_COUNTS } from './notifications/counts'
 import { parityHealthQuery } from './parity'
@@ -51,6 +51,15 @@ export function useAttention(where: keyof typeof PACE, now: number): Attention {
     ups: useServerQuery(paced(upsQuery), asked),
     counts: useServerQuery(paced(NOTIFICATION_COUNTS), asked),
   }
+  // Unraid raises an alert for a disk in trouble, so a new one is reason to look at the disks now.
+  const alerts = views.counts.data?.unreadAlerts
+  useEffect(() => {
+    if (!alerts) return
+    for (const { key } of [storageQuery, hostDisksQuery]) {
+      void cacheOf(serverId).invalidateQueries({ queryKey: key }, { cancelRefetch: false })
+    }
+  }, [alerts, serverId])
+
   const factsBy = (read: <T>(view: QueryView<T>) => T | undefined): ServerFacts => {
     const storage = read(views.storage)
     const host = hasSsh || !answering ? read(views.host) : undefined
