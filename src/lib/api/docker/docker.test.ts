@@ -1,6 +1,6 @@
 import { hasUpdate } from '@/lib/containerUpdates'
 import { pause } from '@/lib/deadline'
-import { unwrap } from '@/lib/failure'
+import { fail, unwrap } from '@/lib/failure'
 import { findContainer } from '../../../../dev/server/resources/docker/model'
 import { OS_VERSIONS } from '../../../../dev/server/state'
 import { memoryServer } from '../../../../test/support/memoryServer'
@@ -142,7 +142,7 @@ test('an update whose reply is lost is followed to its end, and is sent once', a
   const { post } = link
   link.post = (request) => {
     const reply = post(request)
-    return request.query.startsWith('mutation') ? Promise.resolve({ status: 504, body: 'Gateway Time-out' }) : reply
+    return request.query.startsWith('mutation') ? fail({ kind: 'unreachable', reason: 'dropped' }, 'Cut.') : reply
   }
   fake('radarr').updateFails = 'recreate'
   const steps = await updateToEnd('sonarr', 'radarr')

@@ -14,6 +14,8 @@ import { everyContainer, idSchema, nameSchema, READ_DOCKER, UPDATE_DOCKER } from
 const SCRIPT = '/usr/local/emhttp/plugins/dynamix.docker.manager/scripts/update_container'
 /** The brackets keep the pattern from matching the shell that runs it. */
 const FIND_SCRIPT = sh`pgrep -f ${'docker.manager/scripts/[u]pdate_container'}`
+/** An error that comes this soon is about a request that never got through. */
+const TURNED_AWAY_WITHIN_MS = 5000
 export const LONGEST_UPDATE_MS = 15 * 60_000
 
 const UPDATE = defineOperation({
@@ -29,9 +31,10 @@ const IDS = defineOperation({
 })
 
 /** The server goes on without its caller: nginx gives up on a long request, and a sleeping phone drops it. */
-const onlyLostTheReply = (failure: Failure) =>
-  ['timeout', 'notUnraid', 'badReply'].includes(failure.kind) ||
-  (failure.kind === 'unreachable' && (failure.reason === 'dropped' || failure.reason === 'other'))
+function onlyLostTheReply(failure: Failure, afterMs: number): boolean {
+  if (failure.kind === 'unreachable' && failure.reason === 'dropped') return true
+  return afterMs > TURNED_AWAY_WITHIN_MS && ['timeout', 'notUnraid', 'unreachable'].includes(failure.kind)
+}
 
 /** pgrep exits with 0 for a match and 1 for none. Anything else says nothing. */
 const findScript = async (link: ServerLink) => (await shellOf(link).run(FIND_SCRIPT)).exitCode
@@ -62,11 +65,12 @@ export function startUpdates(link: ServerLink, targets: Container[]): Promise<Re
   return attempt(async () => {
     if ((await features(link)).dockerExtras) {
       const ids = targets.map(({ id }) => id)
+      const sentAt = Date.now()
       awaitsReply = true
       void attempt(() => send(link, UPDATE, { ids }, LONGEST_UPDATE_MS * ids.length)).then((reply) => {
         awaitsReply = false
         if (reply.ok) end = {}
-        else if (!onlyLostTheReply(reply.failure)) end = reply
+        else if (!onlyLostTheReply(reply.failure, Date.now() - sentAt)) end = reply
       })
       return check
     }
