@@ -30,7 +30,8 @@ interface Props {
 
 export default function ContainerFacts({ container, detail, hasUpdate }: Props) {
   const { image, project } = container
-  const noPorts = detail?.network === 'host' ? 'Those of the host' : 'None published'
+  const unpublished = isUp(container) ? 'None published' : 'Shown while it runs'
+  const noPorts = detail?.network === 'host' ? 'Those of the host' : unpublished
   return (
     <View>
       {isUp(container) ? (

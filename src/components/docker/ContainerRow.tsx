@@ -71,7 +71,7 @@ export default memo(function ContainerRow({ container, hasUpdate, rank, onOpen }
           </Row>
         </View>
       </Touchable>
-      <Row style={styles.foot}>
+      <Row wrap style={styles.foot}>
         <Text variant="hint" color="supporting" style={styles.load}>
           {isUp(container) ? <Load id={id} /> : lastExit(container)}
         </Text>
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   line: { minHeight: 20, columnGap: SPACE.inline },
   wide: { flex: 1 },
-  foot: { flexWrap: 'wrap', minHeight: TARGET, marginBottom: 3, paddingHorizontal: SPACE.gutter },
+  foot: { alignContent: 'center', minHeight: TARGET, marginBottom: 3, paddingHorizontal: SPACE.gutter },
   load: { flexGrow: 1, flexBasis: 72 },
 })

@@ -11,6 +11,7 @@ import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
 import { isUp } from '@/lib/containerList'
 import { hasUpdate, type UpdateTable } from '@/lib/containerUpdates'
+import { SPACE } from '@/lib/theme'
 import { usePendingAction } from '@/queries/actions'
 import { detailQuery, useLacksExtras } from '@/queries/containers'
 import { useAnswering, useServerId } from '@/queries/server'
@@ -67,7 +68,7 @@ function Doors({ container }: { container: Container }) {
   const { data: { shell, webUiUrl } = {}, loading } = useServerQuery(detailQuery(container))
   const isReachable = answering && state === 'running'
   return (
-    <>
+    <Row wrap style={styles.doors}>
       {!!webUiUrl && (
         <Button
           icon="external"
@@ -75,9 +76,10 @@ function Doors({ container }: { container: Container }) {
           role="link"
           disabled={!isReachable}
           onPress={() => openInBrowser(webUiUrl)}
+          style={styles.webUi}
         />
       )}
-      <Row>
+      <Row style={styles.pair}>
         <Button
           variant="filled"
           icon="logs"
@@ -95,7 +97,7 @@ function Doors({ container }: { container: Container }) {
           style={styles.wide}
         />
       </Row>
-    </>
+    </Row>
   )
 }
 
@@ -125,4 +127,8 @@ export default function ContainerSheet({ name, container, updates, onClose }: Pr
 
 const styles = StyleSheet.create({
   wide: { flex: 1 },
+  // On two lines upright, and on one in landscape.
+  doors: { rowGap: SPACE.row },
+  webUi: { flexGrow: 1, flexBasis: 170 },
+  pair: { flexGrow: 2, flexShrink: 1, flexBasis: 340 },
 })
