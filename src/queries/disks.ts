@@ -20,7 +20,7 @@ const SPIN_ACTIONS = {
 } as const
 
 export const smartQuery = (disk: Disk): ServerQuery<SmartReading | null> => ({
-  key: ['smart', disk.id, disk.serial],
+  key: ['smart', disk.id, disk.device, disk.serial],
   read: (link) => readSmart(link, disk),
   persist: true,
   needsSsh: true,

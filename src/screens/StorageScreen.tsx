@@ -41,7 +41,7 @@ export default function StorageScreen({ route, navigation }: BottomTabScreenProp
       <QueryState view={view} what="the disks">
         {(loaded) => <StorageBanners storage={loaded} />}
       </QueryState>
-      <ParityCard hidden={!storage} />
+      <ParityCard disks={view} />
       {storage && hostView.failure && <QueryState view={hostView} what="SMART over SSH" compact />}
       {storage && scan && <ScanCard scan={scan} />}
       {canSpin && <SpinAllRow disks={storage.disks} />}

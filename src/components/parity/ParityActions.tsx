@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 import ActionRow from '@/components/ActionRow'
 import Button from '@/components/Button'
-import NeedsSsh from '@/components/ssh/NeedsSsh'
 import SwitchRow from '@/components/SwitchRow'
 import Text from '@/components/Text'
 import { API_SINCE } from '@/lib/features'
@@ -13,6 +12,8 @@ import { useAnswering, useFeatures, useHasSsh, useServerId } from '@/queries/ser
 import { confirm } from '@/stores/confirmStore'
 import type { ParityCheck } from '@/types/parity'
 import { STAKES } from './parityWords'
+
+const OLD_API = `Before API ${API_SINCE.parityControl}, Pause, Resume and Cancel are safe only over SSH.`
 
 interface Props {
   parity: ParityCheck
@@ -28,7 +29,7 @@ export default function ParityActions({ parity }: Props) {
 
   const idle = parity.status === 'idle'
   const name = JOB_NAMES[idle && !isCheck(parity.job) ? 'check' : parity.job]
-  const obstacle = idle ? whyNoCheck(parity) : undefined
+  const obstacle = idle ? whyNoCheck(parity) : disabled && OLD_API
   const start = async () => {
     const started = await changeParity(serverId, 'start', parity, correct)
     // Corrections are chosen anew for each check.
@@ -75,9 +76,6 @@ export default function ParityActions({ parity }: Props) {
           style={styles.history}
         />
       </ActionRow>
-      {!idle && disabled && (
-        <NeedsSsh what={`Before API ${API_SINCE.parityControl}, Pause, Resume and Cancel are safe only over SSH.`} />
-      )}
     </>
   )
 }

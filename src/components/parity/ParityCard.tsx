@@ -7,7 +7,7 @@ import { formatDate, joinFacts } from '@/lib/format'
 import { isCheck, jobTitle } from '@/lib/parityRules'
 import type { Tone } from '@/lib/theme'
 import { parityQuery } from '@/queries/parity'
-import { useServerQuery } from '@/queries/useServerQuery'
+import { useServerQuery, type QueryView } from '@/queries/useServerQuery'
 import type { ParityCheck } from '@/types/parity'
 import ParityActions from './ParityActions'
 import { runFacts } from './parityWords'
@@ -24,7 +24,7 @@ function idleText({ parityDisks, lastRun }: ParityCheck): string {
   if (parityDisks === 0) return 'No parity disk protects this array. A read check still finds unreadable sectors.'
   if (!lastRun?.date) return 'The server reports no recent run.'
   const ending = lastRun.result === 'canceled' || lastRun.result === 'failed' ? lastRun.result : 'finished'
-  return joinFacts(`Last run ${ending} ${formatDate(lastRun.date)}`, runFacts(lastRun))
+  return joinFacts(`Last run ${ending} ${formatDate(lastRun.date)}`, runFacts({ errors: lastRun.errors }))
 }
 
 function cardFor(parity: ParityCheck) {
@@ -51,14 +51,15 @@ function cardFor(parity: ParityCheck) {
 }
 
 interface Props {
-  /** While the disks are not in, their own loading or failure speaks for the whole screen. */
-  hidden: boolean
+  /** Their loading or failure speaks for the whole screen. */
+  disks: QueryView<unknown>
 }
 
-export default function ParityCard({ hidden }: Props) {
+export default function ParityCard({ disks }: Props) {
   const view = useServerQuery(parityQuery)
-  return hidden ? null : (
-    <QueryState view={view} what="the parity status" compact>
+  if (!disks.data) return null
+  return (
+    <QueryState view={disks.failure ? { ...view, failure: undefined } : view} what="the parity status" compact>
       {cardFor}
     </QueryState>
   )

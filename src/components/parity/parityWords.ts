@@ -23,7 +23,7 @@ export const STAKES: Record<ParityJob, string> = {
   unknown: 'Its progress is lost. If it is a rebuild, the array stays unprotected until one has run to the end.',
 }
 
-export const runFacts = ({ durationS, speedBps, errors }: ParityHistoryEntry): string =>
+export const runFacts = ({ durationS, speedBps, errors }: Partial<ParityHistoryEntry>): string =>
   joinFacts(
     durationS !== undefined && formatDuration(durationS),
     speedBps !== undefined && formatRate(speedBps),

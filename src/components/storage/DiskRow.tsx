@@ -45,7 +45,7 @@ function DiskRow({ disk, sharesSpace, canSpin, last, onOpen }: Props) {
       <Divider />
       <Row style={styles.row}>
         <Touchable
-          aria-label={joinFacts(name, device, ...marks.map(({ label }) => label), temperature, smart?.label, facts)}
+          aria-label={joinFacts(name, device, temperature, smart?.label, ...marks.map(({ label }) => label), facts)}
           accessibilityHint="Shows the disk's details"
           onPress={() => onOpen(id)}
           style={styles.summary}

@@ -5,7 +5,7 @@ import Row from '@/components/Row'
 import NeedsSsh from '@/components/ssh/NeedsSsh'
 import Text from '@/components/Text'
 import { useNow } from '@/components/useNow'
-import { formatAge } from '@/lib/format'
+import { formatAge, joinFacts } from '@/lib/format'
 import { useAnswering } from '@/queries/server'
 import type { RequestedRead } from '@/queries/useOnRequest'
 import type { DiskScan } from '@/types/storage'
@@ -20,10 +20,10 @@ export default function ScanCard({ scan: { data, reading, readNow } }: Props) {
   const answering = useAnswering()
   return (
     <Card style={styles.card}>
-      <NeedsSsh what="Spin control, and SMART without waking disks" />
+      <NeedsSsh what="Spin control and SMART alerts" />
       <Row>
         <Text variant="hint" color="faint" style={styles.what}>
-          {`SMART and unassigned disks: ${data ? `read ${formatAge(data.readAt, now)}` : 'not read'}`}
+          {joinFacts('SMART and unassigned disks', data && `read ${formatAge(data.readAt, now)}`)}
         </Text>
         <Button small label="Read now (wakes disks)" busy={reading} disabled={!answering} onPress={readNow} />
       </Row>

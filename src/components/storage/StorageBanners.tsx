@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Banner from '@/components/Banner'
+import { groupDisks } from '@/lib/diskGroups'
 import { counted } from '@/lib/format'
 import type { Disk, Storage } from '@/types/storage'
 import { SMART_CHIPS, troublesOf } from './diskWords'
@@ -16,14 +17,14 @@ function faultLine(disk: Disk): string | [] {
 /** What must be seen without scrolling, however many disks there are. */
 export default function StorageBanners({ storage: { arrayState, disks, unnamedMissing } }: Props) {
   const { navigate } = useNavigation()
-  const faults = disks.flatMap(faultLine)
+  const faults = groupDisks(disks).flatMap((group) => group.disks.flatMap(faultLine))
   return (
     <>
       {unnamedMissing > 0 && (
         <Banner
           tone="red"
           title={`${counted(unnamedMissing, 'disk is', 'disks are')} missing`}
-          message="The API leaves it out of the list. With SSH, Belfry shows which slot it is."
+          message="The API leaves missing disks out of the list. With SSH, Belfry names them."
         />
       )}
       {faults.length > 0 && (

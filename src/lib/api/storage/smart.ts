@@ -1,24 +1,27 @@
-import { attempt } from '@/lib/failure'
+import { attempt, unwrap } from '@/lib/failure'
 import { sh } from '@/lib/shell'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { Disk, SmartReading, SmartReport } from '@/types/storage'
 import { readFromHost } from '../host'
 import { SMART_DIR } from './emhttp'
+import { readHostDisks } from './hostDisks'
 import { figureIn } from './ini'
 import { parseSmartReport } from './smartReport'
 
 const hasContent = (report: SmartReport) => report.verdict !== 'unknown' || report.attributes.length > 0
 
 /** From the disk if it is awake, else as Unraid last read it. Null if there is neither. */
-export function readSmart(link: ServerLink, { id, device, spin }: Disk): Promise<Result<SmartReading | null>> {
+export function readSmart(link: ServerLink, { id, device }: Disk): Promise<Result<SmartReading | null>> {
   return attempt(async () => {
     if (!device) return null
+    // The spin state on screen may be hours old.
+    const { asleep } = unwrap(await readHostDisks(link))
     const bySlot = `${SMART_DIR}/${id}`
     const byDevice = `${SMART_DIR}/${device}`
     const read = await readFromHost(link, {
       // Some USB bridges wake their disk even for `-n standby`, so one that is known to sleep is not asked at all.
-      fresh: spin === 'standby' ? sh`true` : sh`smartctl -n standby -H -A -l error ${`/dev/${device}`}`,
+      fresh: asleep.includes(id) ? sh`true` : sh`smartctl -n standby -H -A -l error ${`/dev/${device}`}`,
       cached: sh`cat ${bySlot} || cat ${byDevice}`,
       cachedAt: sh`stat -c %Y ${bySlot} || stat -c %Y ${byDevice}`,
       now: sh`date +%s`,

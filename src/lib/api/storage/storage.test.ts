@@ -27,8 +27,7 @@ test.each(['4.25.3', '4.37.2'])('@field no routine read wakes a disk on API %s',
   const { disks } = await storageOf(ssh)
   expect(disks.filter(({ role }) => role === 'data' || role === 'parity')).toHaveLength(30)
   expect(disks.filter(({ smart }) => smart !== 'passed')).toEqual([])
-  // As from a stale screen, which believes each disk to be awake.
-  for (const disk of disks) expect(unwrap(await readSmart(ssh, { ...disk, spin: 'active' })).verdict).toBe('passed')
+  for (const disk of disks) expect(unwrap(await readSmart(ssh, disk)).verdict).toBe('passed')
   expect(server.state.diskWakeUps).toBe(0)
 
   await runOnHost(ssh, sh`smartctl -H /dev/sdb`)
@@ -102,10 +101,10 @@ test('a temperature is amber above 50 and red above 55, but an SSD needs attenti
   expect([59, 60, 71].map((tempC) => heatLevel({ tempC, isSsd: true }))).toEqual([undefined, 'amber', 'red'])
 })
 
-test('a sleeping disk is not asked for SMART, and its cached reading has its age', async () => {
+test('a sleeping disk is not asked for SMART even from a stale screen, and its cached reading has its age', async () => {
   const { server, ssh } = memoryServer()
   for (const id of ['disk2', 'dev1']) {
-    const { readAt, attributes } = unwrap(await readSmart(ssh, await diskOf(ssh, id)))
+    const { readAt, attributes } = unwrap(await readSmart(ssh, { ...(await diskOf(ssh, id)), spin: 'active' }))
     expect(Math.round((Date.now() - readAt) / 3_600_000)).toBe(3)
     expect(attributes[0]).toEqual({ label: 'Reallocated sectors', value: 0 })
   }
