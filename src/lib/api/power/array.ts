@@ -33,7 +33,7 @@ const OWN_FIELDS = 's/^mdState="(.*)"$/\\&startState=\\1/p; s/^csrf_token="(.*)"
 const POST_FORM = sh`{ cat; sed -nE ${OWN_FIELDS} ${`${STATE_DIR}/var.ini`}; } |
   nohup curl -fsS --unix-socket /var/run/emhttpd.socket -d @- http://localhost/update`
 
-export interface ArrayChange {
+interface ArrayChange {
   to: 'started' | 'stopped'
   sentAt: number
   withPassphrase?: boolean
