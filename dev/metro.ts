@@ -16,7 +16,8 @@ export async function startMetro(): Promise<AppSource> {
   const expo = ['--dns-result-order=ipv4first', require.resolve('expo/bin/cli')]
   const child = spawn(process.execPath, [...expo, 'start', '--localhost', '--port', `${metro.port}`], {
     cwd: __dirname,
-    env: { ...process.env, ...OFFLINE },
+    // Metro cannot serve a lazy chunk from outside this folder, so it makes one bundle.
+    env: { ...process.env, ...OFFLINE, EXPO_NO_METRO_LAZY: '1' },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
   process.on('exit', () => child.kill())
