@@ -50,13 +50,13 @@ export function readHostInput(input: string): TypedAddress | Problem {
   // A phone's keyboard puts a space after a dot or a colon.
   const text = tidy(input)
     .toLowerCase()
-    .replace(/ *([.:/]) */g, '$1')
+    .replace(/ *([.:]|\/\/) */g, '$1')
   const [, scheme, authority = ''] = /^(?:([a-z]+):\/+|https?\/\/)?([^/?#]*)/.exec(text) ?? []
   if (/^https?\/\//.test(text)) return { problem: 'The colon after http or https is missing.' }
   if (scheme && !/^(http|ws)s?$/.test(scheme))
     return { problem: 'Use the http or https address of Unraid’s web interface.' }
   if (authority.includes('@')) return { problem: 'Leave out the user name and the @.' }
-  if (/\s/.test(authority)) return { problem: 'Enter one address, with no spaces in it.' }
+  if (/\s/.test(text)) return { problem: 'Enter one address, with no spaces in it.' }
 
   const [, host = authority, port] = /^(\[.*\]|[^:]*)(?::([^:]*))?$/.exec(authority) ?? []
   if (!host) return { problem: 'Enter the server’s IP address or name.' }
