@@ -2,6 +2,7 @@ import { startMetro } from './metro'
 import { freePort, isListening } from './ports'
 import { serveApp, USUAL_APP_PORT } from './serveApp'
 import { startFakeServer } from './server'
+import { VNC_PASSWORD } from './server/resources/vms'
 import { TEST_LOGIN } from './testLogin'
 
 /** The same ports as last time where they are free, so that a server saved in the browser still answers. */
@@ -21,6 +22,7 @@ Its first load builds the app, which can take a minute. Then tap Add and enter t
   SSH user      ${TEST_LOGIN.sshUser}
   SSH password  ${TEST_LOGIN.sshPassword}
   SSH port      ${ports.ssh}
+  VNC password  ${VNC_PASSWORD}
 
 The fake server has a new certificate and SSH host key on each start. Ctrl-C stops everything.
 `)
