@@ -1,6 +1,8 @@
+import { secretName } from '@/lib/secrets'
 import { KEYCHAIN_PREFIX } from '../../dev/standIns/secureStore'
 import { TEST_LOGIN } from '../../dev/testLogin'
 import { expect, test } from './fixtures'
+import { addressOf } from './savedData'
 import { everythingStored, formIn, goLive, keysSentTo, startAdding, startEditing, urlOf } from './serverForm'
 
 const { adminKey, sshUser, sshPassword } = TEST_LOGIN
@@ -196,4 +198,25 @@ test('a key made on the device logs in once its public half is on the server', a
   await expect(form.result()).toContainText('SSH works')
   await form.save()
   expect((await everythingStored(page)).join()).not.toContain(sshPassword)
+})
+
+test('an address that was changed on another device is not agreed to by Test alone', async ({ app, page, server }) => {
+  await app.open({ secrets: { [secretName.address(addressOf(server))]: undefined } })
+  const form = await startEditing(page)
+  await form.tap('Test')
+  await expect(form.result()).toContainText('Address changed')
+  expect(server.requests).toEqual([])
+  await form.tap(`Use ${server.host}:${server.ports.https}`)
+  await expect(form.result()).toContainText('Unraid 7.3.2')
+})
+
+test('a server can be left out of sync, and the form remembers that', async ({ app, page }) => {
+  await app.open()
+  const form = await startEditing(page)
+  await form.tap('Remote access and sync')
+  await form.field('Include in sync').tap()
+  await form.save()
+  await page.reload()
+  await startEditing(page)
+  await expect(form.field('Include in sync')).not.toBeChecked()
 })

@@ -1,8 +1,7 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native'
 
-// NetInfo's own JavaScript runs here, over a stand-in for its native module.
-const getCurrentState = jest.fn()
-NativeModules.RNCNetInfo = { getCurrentState, configure() {}, addListener() {}, removeListeners() {} }
+// NetInfo's own JavaScript runs here, over jest-expo's stand-in for its native module.
+const { getCurrentState } = NativeModules.RNCNetInfo
 globalThis.fetch = jest.fn(() => new Promise(() => {}))
 const { network } = jest.requireActual('./network')
 
