@@ -37,7 +37,9 @@ export default function TransferSettings() {
         <Button variant="filled" icon="download" label="Import" {...buttonFor('import')} />
       </Row>
       {preview?.ok === false && (
-        <Banner tone="red" title="Could not import" message={preview.failure.message} onDismiss={close} />
+        <Sheet title="Could not import" onClose={close}>
+          <Banner tone="red" message={preview.failure.message} />
+        </Sheet>
       )}
       {preview?.ok && preview.value && <ImportSheet plan={preview.value} onClose={close} />}
     </SettingsGroup>
