@@ -22,6 +22,7 @@ test('an export is versioned, and holds only what is on the allow-list', () => {
 test.each([
   ['as written', bytes(text)],
   ['with a BOM and CRLF', bytes(`\uFEFF${text.replaceAll('\n', '\r\n')}`)],
+  ['with times in another zone', bytes(text.replaceAll(TIME, '2027-01-07 17:30:00+05:30'))],
   ['with tabs and blank lines', bytes(`\n\n${text.replaceAll('  ', '\t')}\n\n`)],
   [
     'with fields that do not belong',
@@ -44,6 +45,8 @@ test.each([
   ['"port" of server 1', edited({ servers: [{ ...SERVER, port: 70000 }] })],
   ['"away.host" of server 1', edited({ servers: [{ ...SERVER, away: { ...SERVER.away, host: 'a@b/c' } }] })],
   ['"pollSeconds" is missing or not valid', edited({ settings: { ...SETTINGS, pollSeconds: 1 } })],
+  ['"version" is missing or not valid', edited({ version: '1' })],
+  ['more than 200 servers', edited({ servers: Array(201).fill(SERVER) })],
   ['the same "id"', edited({ servers: [SERVER, SERVER] })],
 ])('a refusal names the cause: %s', (cause, file) => {
   expect(() => readExport(file)).toThrow(cause)

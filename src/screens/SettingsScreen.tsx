@@ -1,8 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import Constants from 'expo-constants'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Divider from '@/components/Divider'
 import Icon from '@/components/Icon'
-import Page from '@/components/Page'
+import IconButton from '@/components/IconButton'
+import Row from '@/components/Row'
 import DeleteAllButton from '@/components/settings/DeleteAllButton'
 import DisplaySettings from '@/components/settings/DisplaySettings'
 import SettingRow from '@/components/settings/SettingRow'
@@ -12,7 +14,7 @@ import TransferSettings from '@/components/settings/TransferSettings'
 import SwitchRow from '@/components/SwitchRow'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
-import { usePagePadding } from '@/components/usePagePadding'
+import { useGutters, usePagePadding } from '@/components/usePagePadding'
 import { SPACE } from '@/lib/theme'
 import type { ScreenProps } from '@/navigation/routes'
 import { switchAppLock } from '@/stores/lockStore'
@@ -23,9 +25,17 @@ const INDEPENDENCE =
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const padding = usePagePadding(SPACE.form)
+  const gutters = useGutters(4)
+  const { top } = useSafeAreaInsets()
   const appLock = useSettingsStore((settings) => settings.appLock)
   return (
-    <Page title="Settings">
+    <View style={[styles.page, { paddingTop: top }]}>
+      <Row style={[styles.heading, gutters]}>
+        <IconButton icon="arrowLeft" label="Back" onPress={() => navigation.goBack()} />
+        <Text role="heading" variant="pageTitle">
+          Settings
+        </Text>
+      </Row>
       <ScrollView contentContainerStyle={[padding, styles.groups]}>
         <SyncSettings />
         <DisplaySettings />
@@ -51,10 +61,12 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
         </SettingsGroup>
         <DeleteAllButton />
       </ScrollView>
-    </Page>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: SPACE.heading, paddingTop: SPACE.form },
+  page: { flex: 1 },
+  heading: { columnGap: 0, paddingTop: SPACE.gutter, paddingBottom: 4 },
+  groups: { gap: SPACE.heading },
 })

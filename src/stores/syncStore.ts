@@ -43,7 +43,7 @@ function run(signIn: boolean): Promise<void> {
   const work = async () => {
     const { cloud, network } = services()
     if (!(await network.current()).connected) {
-      fail({ kind: 'unreachable', reason: 'noNetwork' }, 'Offline. Sync goes on when there is a network.')
+      fail({ kind: 'unreachable', reason: 'noNetwork' }, 'Offline. Sync resumes when there is a network.')
     }
     const [sync, { syncOnce }] = await Promise.all([cloud.open(), import('./syncOnce')])
     stopListening ??= sync.onChange?.(() => syncIn(SETTLE_MS))

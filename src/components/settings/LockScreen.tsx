@@ -56,15 +56,14 @@ export default function LockScreen() {
               label="Delete all local data"
               onPress={() => deleteLocalData().then(setDeletion)}
             />
-            <Button variant="bare" label="Cancel" onPress={() => setStuck(false)} />
           </EmptyState>
         ) : (
           <EmptyState icon="lock" title="Belfry is locked" hint="Unlock it with your face, fingerprint or passcode.">
             <Button variant="filled" label="Unlock" onPress={unlock} />
-            <Button variant="bare" tone="grey" label="Cannot unlock?" onPress={() => setStuck(true)} />
           </EmptyState>
         )}
         {deletion?.ok === false && <Banner tone="red" message={deletion.failure.message} />}
+        <Button variant="bare" label={isStuck ? 'Cancel' : 'Cannot unlock?'} onPress={() => setStuck(!isStuck)} />
       </ScrollView>
     </View>
   )

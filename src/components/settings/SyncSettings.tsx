@@ -10,7 +10,7 @@ import SyncStatus from './SyncStatus'
 export default function SyncSettings() {
   const isOn = useSettingsStore((settings) => settings.syncEnabled)
   return (
-    <SettingsGroup title="Sync" note="Names and addresses sync. API keys and passwords never leave this device.">
+    <SettingsGroup title="Sync" note="Names and addresses sync. API keys and passwords stay on this device.">
       <SwitchRow
         label="Cloud sync"
         hint={`Share the server list between your devices through ${services().cloud.name}`}
