@@ -20,7 +20,7 @@ function openLog(kind, options) {
   server.state.syslog = { drifting: false, entries: [] }
   const plex = Object.assign(findContainer(server, 'plex'), { log: [] })
   const log = createLogStore(kind === 'container' ? containerLog(plex.id) : systemLog())
-  const shown = ({ source, text }) => (source === 'stdout' ? text.replace(/^.* Tower /, '') : `${source}: ${text}`)
+  const shown = ({ source, text }) => (source === 'stdout' ? text.replace(/^.* Tower\S* /, '') : `${source}: ${text}`)
   return {
     server,
     plex,

@@ -92,6 +92,13 @@ test(
   },
 )
 
+test('the system log can be read over SSH while the API is stopped', async ({ log, server }) => {
+  server.faults.apiStopped = true
+  appendSyslog(server, ['unraid-api: out of memory'])
+  await log.openSystemLog({ ssh: true })
+  await expect(log.line(/out of memory$/)).toBeInViewport()
+})
+
 test('an older API needs SSH for container logs', async ({ log, page, server }) => {
   server.state.apiVersion = '4.29.2'
   await log.open()

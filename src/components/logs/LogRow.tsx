@@ -51,7 +51,7 @@ function LogRow({ line, search }: Props) {
 export default memo(LogRow)
 
 const styles = StyleSheet.create({
-  line: { minHeight: TYPE.mono.lineHeight, marginVertical: 2, paddingLeft: SPACE.row },
+  line: { minHeight: TYPE.mono.lineHeight, marginVertical: 3, paddingLeft: SPACE.row },
   mark: { position: 'absolute', top: 2, bottom: 2, width: STDERR_MARK_WIDTH },
   found: { textDecorationLine: 'underline' },
   notice: { padding: SPACE.row, textAlign: 'center' },

@@ -15,6 +15,8 @@ const PAGE_LINES = 2000
 /** A line starts with its time and its program, so this much tells it from any other in its place. */
 const MARK_LENGTH = 200
 const NEW_FILE = 'A new log starts here, after a rotation or a restart.'
+const TIME_AND_HOST = /^\w{3} [ \d]\d [\d:]{8} \S+/
+const DIMMED = '\x1b[2m$&\x1b[22m'
 const TAIL_SAYS_NEW_FILE = /following new file|file truncated/
 
 // The API's subscription is no use: it sends the lines so far only to its first subscriber, and numbers none.
@@ -53,7 +55,7 @@ export function systemLog(): LogSource {
         if (!text.startsWith('tail: ')) {
           place.number++
           place.mark = text.slice(0, MARK_LENGTH)
-          return { source: 'stdout', text }
+          return { source: 'stdout', text: text.replace(TIME_AND_HOST, DIMMED) }
         }
         if (!TAIL_SAYS_NEW_FILE.test(text)) return []
         place.number = 0
