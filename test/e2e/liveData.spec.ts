@@ -15,7 +15,8 @@ async function expectSilence(page, server) {
 test(
   'a CPU spike is pushed to the ring and the sparkline',
   { tag: '@accept-04' },
-  async ({ app, dashboard, server }) => {
+  async ({ app, dashboard, page, server }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' })
     await app.open()
     await dashboard.showsBadge('Live')
     const history = dashboard.ring('Load history')
