@@ -14,7 +14,9 @@ interface Props {
 
 function afterReboot({ encrypted, startsAtBoot }: PowerStatus): string {
   if (encrypted) return 'Afterwards the array needs its passphrase or key file to start.'
-  return startsAtBoot === false ? 'Afterwards the array stays stopped until you start it.' : 'It takes a few minutes.'
+  return startsAtBoot === false
+    ? 'Afterwards the array stays stopped until you start it.'
+    : 'A reboot takes a few minutes.'
 }
 
 export default function MachineCard({ activity }: Props) {

@@ -10,7 +10,6 @@ interface Question {
 
 /** Asks before anything that stops the array, and lists what that would cut short. */
 export function confirmInterruption({ outlook, ...question }: Question, activity: Activity): Promise<boolean> {
-  const list = interruptions(activity).map((line) => `•  ${line}`)
-  const message = [list.join('\n'), outlook].filter(Boolean).join('\n\n')
+  const message = [...interruptions(activity), outlook].filter(Boolean).join('\n\n')
   return confirm({ ...question, message, destructive: true })
 }
