@@ -4,6 +4,7 @@ import { secretName } from '@/lib/secrets'
 import { GuestKeyboard, KEYBOARD_AT_REST } from '@/lib/vnc/keyboard'
 import { Touchpad } from '@/lib/vnc/touchpad'
 import { connectionStateOf, useConnectionStore } from '@/stores/connectionStore'
+import { useLockStore } from '@/stores/lockStore'
 import { changeSecrets } from '@/stores/serversStore'
 import { showToast, toastFailure } from '@/stores/toastStore'
 import type { Vm } from '@/types/vm'
@@ -38,7 +39,8 @@ export function useVnc(vmId: string, post: (message: ToVncPage) => void) {
   const { data: vms, refetch } = useServerQuery(vmsQuery)
   const vm = vms?.find(({ id }) => id === vmId)
   const halted = vms !== undefined && vm?.state !== 'running'
-  const wanted = useOnShow() && !halted
+  const locked = useLockStore((lock) => lock.locked)
+  const wanted = useOnShow() && !halted && !locked
 
   useEffect(() => {
     if (!session || !wanted || !pageLoads) return
