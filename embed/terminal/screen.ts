@@ -11,7 +11,6 @@ const THEME: ITheme = {
   cursor: DARK.ink.blue,
   cursorAccent: DARK.page,
   selectionBackground: `${DARK.ink.blue}55`,
-  overviewRulerBorder: DARK.page,
   black: DARK.surface,
   red: DARK.ink.red,
   green: DARK.ink.green,
@@ -46,7 +45,6 @@ export async function createScreen(root: HTMLElement): Promise<Terminal> {
     scrollback: SCROLLBACK_LINES,
     // `ls` shows Unraid's shares in blue on green.
     minimumContrastRatio: 4.5,
-    overviewRuler: { width: 6 },
     // Left to itself, it offers to open a link that a program prints.
     linkHandler: { activate: () => undefined },
   })

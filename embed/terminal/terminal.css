@@ -24,6 +24,11 @@ body {
   background: var(--page);
 }
 
+/* xterm.js keeps 14 px for its scroll bar. A phone needs only the first 6 of them. */
+#root {
+  margin-right: -8px;
+}
+
 .xterm {
   box-sizing: border-box;
   height: 100%;

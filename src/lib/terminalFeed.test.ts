@@ -11,17 +11,17 @@ function setUp() {
 
 test('output goes at once while the page keeps up, and is gathered while it does not', () => {
   const { feed, add, texts, credit } = setUp()
-  for (const letter of 'abcde') add(letter)
-  expect([texts(), credit.bytes]).toEqual([['a', 'b'], 0])
+  for (const letter of 'abcdefghi') add(letter)
+  expect([texts(), credit.bytes]).toEqual([[...'abcdef'], 0])
   feed.drawn()
-  expect([texts(), credit.bytes]).toEqual([['a', 'b', 'cde'], 1])
+  expect([texts(), credit.bytes]).toEqual([[...'abcdef', 'ghi'], 1])
 })
 
 test('every byte arrives once and in order, and is credited once', () => {
   fc.assert(
     fc.property(fc.array(fc.option(fc.uint8Array(), { freq: 3 }), { size: 'medium' }), (steps) => {
       const { feed, add, sent, credit } = setUp()
-      for (const step of [...steps, null, null, null]) {
+      for (const step of [...steps, ...steps.map(() => null)]) {
         if (step) add(step)
         else feed.drawn()
       }

@@ -1,8 +1,8 @@
 import type { ToTerminal } from '@/types/terminal'
 
-/** While the page draws one, the next is on its way. */
-const MESSAGES_UNDER_WAY = 2
-const MESSAGE_BYTES = 64 * 1024
+/** While the page draws one, the next are on their way. */
+const MESSAGES_UNDER_WAY = 6
+const MESSAGE_BYTES = 128 * 1024
 const KEPT_BYTES = 256 * 1024
 
 interface Piece {

@@ -150,7 +150,8 @@ test.describe('the host terminal', () => {
   })
 })
 
-test('behind the app lock, the terminal gives up the keyboard', async ({ app, terminal }) => {
+test('behind the app lock, the terminal gives up the keyboard', async ({ app, page, terminal }) => {
+  page.once('dialog', (prompt) => prompt.accept())
   await app.open({ ssh: true, settings: { appLock: true } })
   await terminal.open()
   await expect(terminal.frame.locator('textarea')).toBeFocused()

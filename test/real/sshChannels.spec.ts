@@ -59,7 +59,7 @@ test('a terminal gets one window of output, and more only as that is dealt with'
   const shell = (await start()).shell()
   const channel = await shell.open({ command: sh`yes`, terminal: TERMINAL })
   const output = gather(channel)
-  const window = 256 * 1024
+  const window = 512 * 1024
   await expect.poll(() => output().length).toBe(window)
   await shell.run(sh`true`)
   expect(output().length).toBe(window)

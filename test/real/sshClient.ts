@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { test as base } from '@playwright/test'
+import { test as base, expect } from '@playwright/test'
 import { Buffer } from 'buffer/'
 import { buildSync } from 'esbuild'
 import { provideServices } from '@/lib/services'
@@ -19,6 +19,9 @@ function bundledClient() {
     external: ['@/*'],
     write: false,
   })
+  expect(outputFiles[0].text.includes('node_modules/diffie-hellman'), 'the unused diffie-hellman is bundled').toBe(
+    false,
+  )
   const bundle = {}
   // As on a phone, the global Buffer is neither Node's nor the one that the library imports.
   new Function('module', 'require', 'Buffer', outputFiles[0].text)(bundle, require, Buffer)

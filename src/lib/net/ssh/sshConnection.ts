@@ -18,7 +18,7 @@ const SILENCES_TO_CLOSE = 4
 
 const WINDOW_BYTES = 1024 * 1024
 /** All of it has to be drawn before a Ctrl-C shows its effect. */
-const TERMINAL_WINDOW_BYTES = 256 * 1024
+const TERMINAL_WINDOW_BYTES = 512 * 1024
 
 export type Purpose =
   { kind: 'command' | 'stream'; command?: ShellCommand; terminal?: TerminalSize } | { kind: 'tunnel'; target: Endpoint }
