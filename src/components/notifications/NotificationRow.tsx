@@ -1,6 +1,5 @@
-import { memo, useCallback, useEffect, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import Row from '@/components/Row'
@@ -16,6 +15,7 @@ import { useAnswering, useServerId } from '@/queries/server'
 import type { Notification } from '@/types/notification'
 import { choicesFor } from './choices'
 import ImportanceChip from './ImportanceChip'
+import SwipeRow from './SwipeRow'
 
 interface Props {
   notification: Notification
@@ -34,11 +34,6 @@ export default memo(function NotificationRow({ notification, now, swiped, onSwip
   const canAct = useAnswering() && !pending
   const choices = canAct ? choicesFor(notification) : []
 
-  const swipeable = useRef<SwipeableMethods>(null)
-  // This also closes a row that the list has recycled for another notice.
-  useEffect(() => (swiped && canAct ? swipeable.current?.close : undefined), [swiped, canAct])
-  const startSwipe = useCallback(() => onSwipe(id), [id, onSwipe])
-
   const act = (name: string) => {
     const choice = choices.find((each) => each.name === name)
     onSwipe(undefined)
@@ -48,28 +43,21 @@ export default memo(function NotificationRow({ notification, now, swiped, onSwip
     onSwipe(undefined)
     onOpen(notification)
   }
-  const renderActions = () => (
-    <View style={styles.actions}>
-      {swiped &&
-        choices.map(({ name, label, icon, tone }) => (
-          <Touchable key={name} onPress={() => act(name)} style={[styles.action, { backgroundColor: ink[tone] }]}>
-            <Icon name={icon} color="onFill" />
-            <Text variant="label" color="onFill" maxFontSizeMultiplier={1.3}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-    </View>
-  )
+  const actions = choices.map(({ name, label, icon, tone }) => (
+    <Touchable key={name} onPress={() => act(name)} style={[styles.action, { backgroundColor: ink[tone] }]}>
+      <Icon name={icon} color="onFill" />
+      <Text variant="label" color="onFill" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  ))
 
   return (
-    <Swipeable
-      ref={swipeable}
+    <SwipeRow
       enabled={canAct}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableClose={swiped ? () => onSwipe(undefined) : undefined}
+      swiped={swiped}
+      onSwipe={(isSwiped) => onSwipe(isSwiped ? id : undefined)}
+      actions={actions}
     >
       <Touchable
         accessibilityActions={choices.map(({ name, label }) => ({ name, label }))}
@@ -93,7 +81,7 @@ export default memo(function NotificationRow({ notification, now, swiped, onSwip
           </Text>
         </Card>
       </Touchable>
-    </Swipeable>
+    </SwipeRow>
   )
 })
 
@@ -101,6 +89,5 @@ const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: SPACE.gutter },
   heading: { alignItems: 'flex-start' },
   subject: { flex: 1 },
-  actions: { flexDirection: 'row', width: 176, gap: SPACE.inline, paddingLeft: SPACE.inline },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, borderRadius: RADIUS.card },
 })
