@@ -10,7 +10,7 @@ interface Props extends TextProps {
 /** Roboto's digits are all of one width, so live figures hold still. */
 export default function Text({ variant = 'body', color = 'strong', style, ...rest }: Props) {
   const { ink } = useTheme()
-  return <NativeText style={[styles[variant], { color: ink[color] }, style]} {...rest} />
+  return <NativeText style={[styles.shrinkable, styles[variant], { color: ink[color] }, style]} {...rest} />
 }
 
-const styles = StyleSheet.create(TYPE)
+const styles = StyleSheet.create({ ...TYPE, shrinkable: { minWidth: 0 } })

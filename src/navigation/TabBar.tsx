@@ -52,11 +52,6 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             <View style={styles.mark}>
               <View style={[styles.dash, active && { backgroundColor: fill.blue }]} />
               <Icon name={ICON_OF[name as keyof TabParams]} size={isLow ? 20 : 27} color={color} />
-              {name === 'More' && (
-                <ActiveServer>
-                  <UnreadBadge />
-                </ActiveServer>
-              )}
             </View>
             <Text
               variant={active ? 'label' : 'hint'}
@@ -67,6 +62,13 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             >
               {name}
             </Text>
+            {name === 'More' && (
+              <View style={!isLow && styles.corner}>
+                <ActiveServer>
+                  <UnreadBadge />
+                </ActiveServer>
+              </View>
+            )}
           </Touchable>
         )
       })}
@@ -77,7 +79,8 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, paddingTop: 8 },
-  low: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, paddingTop: 0, paddingBottom: 10 },
+  low: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, paddingTop: 6, paddingBottom: 12 },
   mark: { alignItems: 'center', gap: 4 },
+  corner: { position: 'absolute', top: 12, left: '50%', marginLeft: 8 },
   dash: { width: 18, height: 3, borderRadius: 2 },
 })

@@ -3,7 +3,7 @@ import Text from '@/components/Text'
 import { useTheme } from '@/components/useTheme'
 import { useLiveNotifications, useUnreadCount } from '@/queries/notifications/counts'
 
-/** Sits on the corner of the More tab's icon. */
+/** On the More tab, and so mounted for as long as a server is open: it also listens for new notices. */
 export default function UnreadBadge() {
   useLiveNotifications()
   const unread = useUnreadCount()
@@ -16,7 +16,7 @@ export default function UnreadBadge() {
       variant="chip"
       color="onFill"
       allowFontScaling={false}
-      style={[styles.badge, { backgroundColor: ink.blue, width: unread > 99 ? 30 : unread > 9 ? 22 : 16 }]}
+      style={[styles.badge, { backgroundColor: ink.blue }]}
     >
       {unread > 99 ? '99+' : unread}
     </Text>
@@ -24,13 +24,5 @@ export default function UnreadBadge() {
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 4,
-    left: '75%',
-    lineHeight: 16,
-    borderRadius: 8,
-    overflow: 'hidden',
-    textAlign: 'center',
-  },
+  badge: { paddingHorizontal: 5, lineHeight: 16, borderRadius: 8, overflow: 'hidden' },
 })

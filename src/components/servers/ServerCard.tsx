@@ -43,6 +43,8 @@ export default function ServerCard({ server, choices, lifted, onOpen, onDrag }: 
           active={active}
           onPress={onOpen}
           onLongPress={openMenu}
+          // Lifting the finger must not press what has risen under it.
+          onTouchEnd={(event) => menuOpen && event.preventDefault()}
           accessibilityActions={choices.map(({ label }) => ({ name: label, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             choices.find(({ label }) => label === nativeEvent.actionName)?.run()
