@@ -5,15 +5,12 @@ import arrowDown from './lucide-arrow-down.svg'
 import arrowLeft from './lucide-arrow-left.svg'
 import arrowRight from './lucide-arrow-right.svg'
 import arrowUp from './lucide-arrow-up.svg'
-import battery from './lucide-battery-medium.svg'
 import batteryCharging from './lucide-battery-charging.svg'
 import batteryWarning from './lucide-battery-warning.svg'
 import bell from './lucide-bell.svg'
-import box from './lucide-box.svg'
 import check from './lucide-check.svg'
 import checkCircle from './lucide-circle-check.svg'
 import chevronDown from './lucide-chevron-down.svg'
-import chevronLeft from './lucide-chevron-left.svg'
 import chevronRight from './lucide-chevron-right.svg'
 import chevronUp from './lucide-chevron-up.svg'
 import clock from './lucide-clock.svg'
@@ -33,15 +30,11 @@ import external from './lucide-external-link.svg'
 import eye from './lucide-eye.svg'
 import eyeOff from './lucide-eye-off.svg'
 import fan from './lucide-fan.svg'
-import file from './lucide-file-text.svg'
-import filter from './lucide-list-filter.svg'
-import fit from './lucide-maximize.svg'
 import folder from './lucide-folder.svg'
 import globe from './lucide-globe.svg'
 import grip from './lucide-grip-vertical.svg'
 import help from './lucide-circle-question-mark.svg'
 import history from './lucide-history.svg'
-import home from './lucide-house.svg'
 import info from './lucide-info.svg'
 import key from './lucide-key-round.svg'
 import keyboard from './lucide-keyboard.svg'
@@ -53,30 +46,23 @@ import logs from './lucide-scroll-text.svg'
 import macos from './lucide-apple.svg'
 import memory from './lucide-memory-stick.svg'
 import merge from './lucide-merge.svg'
-import minimize from './lucide-minimize.svg'
 import minus from './lucide-minus.svg'
 import monitor from './lucide-monitor.svg'
 import monitorOff from './lucide-monitor-off.svg'
 import moon from './lucide-moon.svg'
 import more from './lucide-ellipsis.svg'
-import mouse from './lucide-mouse.svg'
 import mover from './lucide-arrow-right-left.svg'
 import network from './lucide-network.svg'
 import offline from './lucide-wifi-off.svg'
 import parity from './lucide-shield-check.svg'
-import paste from './lucide-clipboard-paste.svg'
 import pause from './lucide-pause.svg'
 import play from './lucide-play.svg'
-import plug from './lucide-plug.svg'
 import plus from './lucide-plus.svg'
 import power from './lucide-power.svg'
 import refresh from './lucide-rotate-cw.svg'
-import restart from './lucide-rotate-ccw.svg'
-import scale from './lucide-scale.svg'
 import search from './lucide-search.svg'
 import server from './lucide-server.svg'
 import settings from './lucide-settings.svg'
-import share from './lucide-share.svg'
 import shieldAlert from './lucide-shield-alert.svg'
 import sort from './lucide-arrow-up-down.svg'
 import star from './lucide-star.svg'
@@ -85,7 +71,6 @@ import terminal from './lucide-square-terminal.svg'
 import textLarger from './lucide-a-arrow-up.svg'
 import textSmaller from './lucide-a-arrow-down.svg'
 import thermometer from './lucide-thermometer.svg'
-import timer from './lucide-timer.svg'
 import toBottom from './lucide-arrow-down-to-line.svg'
 import trash from './lucide-trash-2.svg'
 import typeText from './lucide-clipboard-type.svg'
@@ -93,7 +78,6 @@ import unarchive from './lucide-archive-restore.svg'
 import unplug from './lucide-unplug.svg'
 import update from './lucide-circle-arrow-up.svg'
 import upload from './lucide-upload.svg'
-import usb from './lucide-usb.svg'
 import windows from './lucide-grid-2x2.svg'
 import zap from './lucide-zap.svg'
 
@@ -105,15 +89,12 @@ export const ICONS = {
   arrowLeft,
   arrowRight,
   arrowUp,
-  battery,
   batteryCharging,
   batteryWarning,
   bell,
-  box,
   check,
   checkCircle,
   chevronDown,
-  chevronLeft,
   chevronRight,
   chevronUp,
   clock,
@@ -133,15 +114,11 @@ export const ICONS = {
   eye,
   eyeOff,
   fan,
-  file,
-  filter,
-  fit,
   folder,
   globe,
   grip,
   help,
   history,
-  home,
   info,
   key,
   keyboard,
@@ -153,30 +130,23 @@ export const ICONS = {
   macos,
   memory,
   merge,
-  minimize,
   minus,
   monitor,
   monitorOff,
   moon,
   more,
-  mouse,
   mover,
   network,
   offline,
   parity,
-  paste,
   pause,
   play,
-  plug,
   plus,
   power,
   refresh,
-  restart,
-  scale,
   search,
   server,
   settings,
-  share,
   shieldAlert,
   sort,
   star,
@@ -185,7 +155,6 @@ export const ICONS = {
   textLarger,
   textSmaller,
   thermometer,
-  timer,
   toBottom,
   trash,
   typeText,
@@ -193,7 +162,6 @@ export const ICONS = {
   unplug,
   update,
   upload,
-  usb,
   windows,
   zap,
 }
