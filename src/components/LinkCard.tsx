@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { IconName } from '@/icons'
 import { SPACE } from '@/lib/theme'
 import Card from './Card'
 import Icon from './Icon'
-import Text from './Text'
+import RowTitle from './RowTitle'
 import Touchable from './Touchable'
 
 interface Props {
@@ -21,12 +21,7 @@ export default function LinkCard({ icon, title, hint, trailing, onPress }: Props
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
         <Icon name={icon} size={22} color="blue" />
-        <View style={styles.words}>
-          <Text variant="row">{title}</Text>
-          <Text variant="hint" color="faint">
-            {hint}
-          </Text>
-        </View>
+        <RowTitle title={title} hint={hint} />
         {trailing}
         <Icon name="chevronRight" color="faint" />
       </Card>
@@ -35,6 +30,5 @@ export default function LinkCard({ icon, title, hint, trailing, onPress }: Props
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter, minHeight: 64 },
-  words: { flex: 1, gap: 2 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter, minHeight: 64, paddingVertical: 10 },
 })

@@ -1,6 +1,6 @@
 import { Animated, StyleSheet, View } from 'react-native'
 import { FIXED, SPACE } from '@/lib/theme'
-import Text from './Text'
+import RowTitle from './RowTitle'
 import Touchable from './Touchable'
 import { useGlide } from './useGlide'
 import { useTheme } from './useTheme'
@@ -29,14 +29,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled }: Pr
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text variant="row">{label}</Text>
-        {!!hint && (
-          <Text variant="hint" color="faint">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <RowTitle title={label} hint={hint} />
       <View style={[styles.track, { backgroundColor: value ? fill.blue : fieldLine }]}>
         <Animated.View style={[styles.thumb, { backgroundColor: FIXED.white, transform: [{ translateX }] }]} />
       </View>
@@ -46,7 +39,6 @@ export default function SwitchRow({ label, hint, value, onChange, disabled }: Pr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 4 },
   track: { width: 26 + TRAVEL, height: 26, borderRadius: 13, padding: 3 },
   thumb: { width: 20, height: 20, borderRadius: 10 },
 })

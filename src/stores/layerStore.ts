@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { create } from 'zustand'
 
-export interface Layer {
+interface Layer {
   id: string
   content: ReactNode
   /** Its owner is gone, and it is sliding out. */

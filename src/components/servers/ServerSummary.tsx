@@ -36,8 +36,8 @@ export default function ServerSummary({ server, active, children, ...button }: P
               {server.name}
             </Text>
           </Row>
-          {children}
           <Chip tone={tone} label={label} />
+          {children}
         </Row>
         <Text variant="hint" color="faint">
           {joinFacts(server.host, seen)}
