@@ -39,7 +39,7 @@ export function mergeServers(heirId: string, copyId: string): Promise<Result<voi
     if (!before || !copy) return
     const [inUse, other] = (await apiKeyOf(before)) ? [before, copy] : [copy, before]
     const edit = { name: inUse.name, sshUser: inUse.sshUser ?? other.sshUser, updatedAt: editTime(before) }
-    const heir = await outliveDeletions({ ...before, ...edit }, true)
+    const heir = await outliveDeletions({ ...before, ...edit })
     await recordDeletion(copy, heir.id)
     await absorb(writer, [heir, copy])
   })

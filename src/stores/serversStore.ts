@@ -75,10 +75,8 @@ export function saveServer(details: ServerDetails, secretChanges: Secrets): Prom
   return changeServers(async ({ put }) => {
     const before = findServer(details.id)
     const updatedAt = editTime(before)
-    const server = await outliveDeletions(
-      { sortOrder: nextSortOrder(), createdAt: updatedAt, ...before, ...details, updatedAt },
-      details.syncEnabled && before?.syncEnabled === false,
-    )
+    const edited = { sortOrder: nextSortOrder(), createdAt: updatedAt, ...before, ...details, updatedAt }
+    const server = details.syncEnabled && before?.syncEnabled === false ? await outliveDeletions(edited) : edited
     let previous: Secrets | undefined
     try {
       await replaceSecrets(server.id, (current) => {

@@ -31,7 +31,7 @@ export function applyImport(servers: ServerImport[], settings?: ImportPlan['sett
       const before = findServer((own ?? server).id)
       const { name, host, port, useHttps, away, sshUser, sshPort } = server
       // A new server keeps the file's `updatedAt`, so that an old file cannot undo a later edit through sync.
-      if (!before) await put(await outliveDeletions({ ...server, sortOrder: nextSortOrder() }, true))
+      if (!before) await put(await outliveDeletions({ ...server, sortOrder: nextSortOrder() }))
       else if (own)
         await put({ ...before, name, host, port, useHttps, away, sshUser, sshPort, updatedAt: editTime(before) })
     }

@@ -78,3 +78,13 @@ test('a merge that the keychain refuses loses nothing, and the next sync finishe
   expect(ids(b)).toEqual([HEIR])
   expect(await b.app.readSecrets(HEIR)).toEqual(SECRETS_OF_B)
 })
+
+test('a phone that had dropped the heir for itself gets it back in place of its copy', async () => {
+  await a.merge(HEIR, COPY)
+  jest.advanceTimersByTime(1000)
+  await b.edit(HEIR, { syncEnabled: false })
+  await b.remove(HEIR)
+  await syncInTurn(a, b)
+  expect(ids(b)).toEqual([HEIR])
+  expect(await b.app.readSecrets(HEIR)).toEqual(SECRETS_OF_B)
+})

@@ -127,6 +127,18 @@ describe('a deletion', () => {
     expect(await a.app.readSecrets(ID)).toEqual({ apiKey: 'key-1' })
   })
 
+  test('that could not be carried out at once is not undone by an edit', async () => {
+    await a.remove(ID)
+    await a.sync()
+    const { removeItem } = b.storage.plainStore
+    b.storage.plainStore.removeItem = () => Promise.reject(new Error('I/O error'))
+    await expect(b.sync()).rejects.toThrow('could not delete')
+    b.storage.plainStore.removeItem = removeItem
+    await b.edit(ID, { name: 'Edited' })
+    await syncInTurn(b, a)
+    expect([a.names(), b.names()]).toEqual([[], []])
+  })
+
   test('is told again to a cloud that has lost it', async () => {
     await a.remove(ID)
     await a.sync()

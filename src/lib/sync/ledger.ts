@@ -3,7 +3,7 @@ import { readRecord, updateRecord, type RecordFormat } from '@/lib/storage/recor
 import type { Server } from '@/types/server'
 import type { Deletion, SyncLedger } from '@/types/sync'
 import { deletionSchema } from './records'
-import { isCovered, newestDeletion, timeAfter } from './versions'
+import { newestDeletion, timeAfter } from './versions'
 
 const NAME = 'sync'
 export const EMPTY_LEDGER: SyncLedger = { deletions: [], hidden: [] }
@@ -42,13 +42,9 @@ export async function recordDeletion(server: Server, mergedInto?: string): Promi
   })
 }
 
-/**
- * The server, dated so that no deletion made so far covers it. One that `arrives` (added, imported or put back in sync)
- * is dated now, since other devices may know of deletions that this one does not.
- */
-export async function outliveDeletions<T extends Server>(server: T, arrives: boolean): Promise<T> {
+/** A server that is imported, merged or put back in sync is created anew, so that no deletion made so far covers it. */
+export async function outliveDeletions<T extends Server>(server: T): Promise<T> {
   const { deletions, hidden } = (await readLedger()) ?? EMPTY_LEDGER
-  const known = [...deletions, ...hidden]
-  if (!arrives && !isCovered(server, known)) return server
-  return { ...server, createdAt: timeAfter(server.createdAt, newestDeletion(known, server.id)?.deletedAt) }
+  const deletion = newestDeletion([...deletions, ...hidden], server.id)
+  return { ...server, createdAt: timeAfter(server.createdAt, deletion?.deletedAt) }
 }

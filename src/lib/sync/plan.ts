@@ -62,18 +62,20 @@ export function planSync(servers: Server[], ledger: SyncLedger, cloud: CloudEntr
   const living = versions.filter((version) => !isCovered(version, inForce))
   const winners = unique(living.map(({ id }) => id)).flatMap((id) => newestEdit(living, id) ?? [])
 
+  const remove = synced
+    .filter((server) => !winners.some((winner) => winner.id === server.id))
+    .map(({ id }) => ({ id, heirId: heirOf(id, deletions, uncovered) }))
   const isWantedHere = (winner: SyncedServer) => {
     const own = servers.find((server) => server.id === winner.id)
-    return own ? own.syncEnabled && !isSame(own, winner) : !isCovered(winner, ledger.hidden)
+    if (own) return own.syncEnabled && !isSame(own, winner)
+    return !isCovered(winner, ledger.hidden) || remove.some(({ heirId }) => heirId === winner.id)
   }
   const wanted = [...winners.map((server) => ({ server })), ...deletions.map((deletion) => ({ deletion }))]
   const damagedIds = unique(entries.filter((entry) => entry.content === 'damaged').map((entry) => entry.id))
   return {
     deletions,
     adopt: winners.filter(isWantedHere),
-    remove: synced
-      .filter((server) => !winners.some((winner) => winner.id === server.id))
-      .map(({ id }) => ({ id, heirId: heirOf(id, deletions, uncovered) })),
+    remove,
     ...cloudChanges(
       wanted.filter((record) => isOurs(idOf(record))),
       entries,
