@@ -11,7 +11,7 @@ const MOST_SPANS = 200
 const OTHER_SEQUENCES = /\x1b(?:\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-Z])/g
 const CONTROL_CHARACTERS = /[\x00-\x08\x0a-\x1f\x7f]/g
 
-export interface LogSpan {
+interface LogSpan {
   text: string
   ink: Ink
   /** It is part of what was searched for. */

@@ -7,7 +7,7 @@ import { prepare, type Rejection } from './execution'
 
 const OFFLINE = { errors: [{ error: { name: 'InternalError', message: 'Graphql is offline.' } }] }
 
-export interface HttpRequest {
+interface HttpRequest {
   method?: string
   path?: string
   /** Names in lower case. */

@@ -7,7 +7,7 @@ export const CTRL_C = '\x03'
 /** One character, or a whole escape sequence. */
 const KEY = /\x1b(?:\[[\d;]*[\x40-\x7e]|O.)|./gsu
 
-export interface SessionOptions {
+interface SessionOptions {
   /** Missing for a login shell. */
   command?: string
   terminal?: TerminalSize

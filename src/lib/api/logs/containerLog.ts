@@ -5,7 +5,6 @@ import { defineOperation } from '@/lib/api/operation'
 import { send } from '@/lib/api/request'
 import { KEPT_LINES } from '@/lib/logBuffer'
 import { sh } from '@/lib/shell'
-import type { LogEntry } from '@/types/logs'
 import { FIRST_LINES, type LogSource } from './follow'
 import { TimeCursor, type Stamped } from './timeCursor'
 
