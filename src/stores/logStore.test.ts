@@ -8,8 +8,13 @@ import { memoryLink } from '../../test/support/memoryLink'
 import { memoryServer } from '../../test/support/memoryServer'
 import { createLogStore } from './logStore'
 
+const following = []
+
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }))
-afterEach(() => jest.useRealTimers())
+afterEach(() => {
+  following.splice(0).forEach((stop) => stop())
+  jest.useRealTimers()
+})
 
 const pass = (ms = 2500) => jest.advanceTimersByTimeAsync(ms)
 const numbered = (count) => Array.from({ length: count }, (_, at) => `line ${at + 1}`)
@@ -26,7 +31,10 @@ function openLog(kind, options) {
     plex,
     links,
     state: log.getState,
-    follow: (way) => log.getState().follow(links[way] ?? way),
+    follow(way) {
+      following.push(log.getState().follow(links[way] ?? way))
+      return following.at(-1)
+    },
     write: (lines, source) =>
       kind === 'container' ? appendLog(server, 'plex', lines, source) : appendSyslog(server, lines),
     texts: () => log.getState().lines.map(shown),
