@@ -44,7 +44,7 @@ function readings({ cpuPct, memory, interfaces }: MetricsState) {
   return {
     cpu: { percentTotal: cpuPct },
     // As on a real server, `used` counts the page cache.
-    memory: { ...memory, used: memory.total - memory.free },
+    memory: { ...memory, used: memory.total - memory.free, percentTotal: 100 * (1 - memory.available / memory.total) },
     network: interfaces,
   }
 }
@@ -66,7 +66,7 @@ export const metrics: Resource<MetricsState> = {
     type Query { metrics: Metrics! }
     type Metrics { cpu: CpuUtilization, memory: MemoryUtilization }
     type CpuUtilization { percentTotal: Float! }
-    type MemoryUtilization { total: BigInt!, used: BigInt!, free: BigInt!, available: BigInt! }
+    type MemoryUtilization { total: BigInt!, used: BigInt!, free: BigInt!, available: BigInt!, percentTotal: Float! }
     type Subscription { systemMetricsCpu: CpuUtilization!, systemMetricsMemory: MemoryUtilization! }
     ${
       since('4.35.0')

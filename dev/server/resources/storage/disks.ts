@@ -3,6 +3,8 @@ import type { Unraid } from '../../unraid'
 import type { Slot } from './layouts'
 import { fsTypeOf, slotsOf, spaceOf, unraidId, wakeDisks } from './slots'
 
+const ARRAY_SLOTS = 30
+
 /** The API gives `size` in KiB and the file system's figures in kB. */
 function arrayDisk(server: Unraid, slot: Slot) {
   const lags = Date.now() - (slot.spinChangedAt ?? 0) < server.state.storage.apiLagMs
@@ -11,6 +13,7 @@ function arrayDisk(server: Unraid, slot: Slot) {
   return {
     ...slot,
     id: unraidId(slot),
+    type: slot.type.toUpperCase(),
     size: slot.sizeKiB,
     rotational: !slot.isSsd,
     temp: asleep ? null : slot.tempC,
@@ -53,6 +56,10 @@ export function diskResolvers(server: Unraid): Resolvers {
       parities: () => listed('Parity'),
       disks: () => listed('Data'),
       caches: () => listed('Cache'),
+      capacity() {
+        const used = slotsOf(server, 'Data').length
+        return { disks: { used, free: ARRAY_SLOTS - used, total: ARRAY_SLOTS } }
+      },
     },
     Info: { display: () => server.state.storage.fillLimits ?? { warning: NaN, critical: NaN } },
     Vars: {

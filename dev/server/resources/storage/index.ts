@@ -36,12 +36,15 @@ export const storage: Resource<StorageState> = {
     type ParityCheckMutations { start(correct: Boolean!): JSON!, pause: JSON!, resume: JSON!, cancel: JSON! }
     type UnraidArray {
       boot: ArrayDisk, parities: [ArrayDisk!]!, disks: [ArrayDisk!]!, caches: [ArrayDisk!]!
-      parityCheckStatus: ParityCheck!
+      parityCheckStatus: ParityCheck!, capacity: ArrayCapacity!
     }
+    type ArrayCapacity { disks: Capacity! }
+    type Capacity { free: String!, used: String!, total: String! }
+    enum ArrayDiskType { DATA PARITY FLASH CACHE }
     type ArrayDisk {
       id: PrefixedID!, name: String, device: String, size: BigInt, status: ArrayDiskStatus, rotational: Boolean
       temp: Int, numErrors: BigInt, isSpinning: Boolean, warning: Int, critical: Int
-      fsType: String, fsSize: BigInt, fsFree: BigInt, fsUsed: BigInt
+      fsType: String, fsSize: BigInt, fsFree: BigInt, fsUsed: BigInt, type: ArrayDiskType!
     }
     enum ArrayDiskStatus {
       DISK_OK DISK_NP DISK_NP_MISSING DISK_NP_DSBL DISK_DSBL DISK_DSBL_NEW DISK_INVALID DISK_WRONG DISK_NEW

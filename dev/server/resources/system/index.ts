@@ -2,7 +2,7 @@ import type { Resource } from '../../resource'
 import type { ApiKey } from '../../state'
 
 export interface SystemState {
-  cpu: { manufacturer: string; brand: string; cores: number; threads: number }
+  cpu: { manufacturer: string; brand: string; cores: number; threads: number; speed: number }
   baseboard: { manufacturer: string; model: string }
 }
 
@@ -19,7 +19,7 @@ function account({ name, roles, permissions }: ApiKey) {
 
 export const system: Resource<SystemState> = {
   create: () => ({
-    cpu: { manufacturer: 'AMD', brand: 'Ryzen 7 5700G', cores: 8, threads: 16 },
+    cpu: { manufacturer: 'AMD', brand: 'Ryzen 7 5700G', cores: 8, threads: 16, speed: 3.8 },
     baseboard: { manufacturer: 'ASRock', model: 'B550M Pro4' },
   }),
 
@@ -27,7 +27,7 @@ export const system: Resource<SystemState> = {
     type Query { info: Info!, vars: Vars!, me: UserAccount! }
     type Info { time: DateTime!, os: InfoOs!, cpu: InfoCpu!, baseboard: InfoBaseboard!, versions: InfoVersions! }
     type InfoOs { hostname: String, distro: String, release: String, uptime: String }
-    type InfoCpu { manufacturer: String, brand: String, cores: Int, threads: Int }
+    type InfoCpu { manufacturer: String, brand: String, cores: Int, threads: Int, speed: Float }
     type InfoBaseboard { manufacturer: String, model: String }
     type InfoVersions { core: CoreVersions! }
     type CoreVersions { unraid: String, api: String }

@@ -9,7 +9,7 @@ export const VM_MUTATIONS = ['start', 'stop', 'pause', 'resume', 'forceStop']
 export const VM_TYPE_DEFS = `
   enum VmState { NOSTATE RUNNING IDLE PAUSED SHUTDOWN SHUTOFF CRASHED PMSUSPENDED }
   type VmDomain { id: PrefixedID!, name: String, state: VmState! }
-  type Vms { domains: [VmDomain!] }
+  type Vms { domains: [VmDomain!], domain: [VmDomain!] }
   type VmMutations {
     ${VM_MUTATIONS.map((name) => `${name}(id: PrefixedID!): Boolean!`).join()}
   }
@@ -48,16 +48,15 @@ export function vmResolvers(server: Unraid): Resolvers {
     })
   // For a guest that is asleep it reports success, and does nothing.
   const run = moveTo('RUNNING', (guest) => ['SHUTOFF', 'PAUSED'].includes(guest.state) && (guest.state = 'RUNNING'))
+  const domains = () => {
+    if (!isServiceOn(server)) throw new Error('Failed to retrieve VM domains: VMs are not available')
+    return server.state.vms.guests
+  }
 
   return {
     Query: { vms: () => ({}) },
     Mutation: { vm: () => ({}) },
-    Vms: {
-      domains() {
-        if (!isServiceOn(server)) throw new Error('Failed to retrieve VM domains: VMs are not available')
-        return server.state.vms.guests
-      },
-    },
+    Vms: { domains, domain: domains },
     VmMutations: {
       start: run,
       resume: run,
