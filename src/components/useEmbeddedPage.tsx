@@ -6,7 +6,7 @@ import type { PageHandle } from '@/types/services'
 
 interface Options<FromPage> {
   /** A function of the module, not of the render: `() => import('@/generated/terminal.json')`. */
-  load(): Promise<{ default: string }>
+  load(): Promise<{ html: string }>
   label: string
   onMessage(message: FromPage): void
 }
@@ -24,17 +24,12 @@ interface EmbeddedPage<ToPage> {
 export function useEmbeddedPage<ToPage, FromPage>({ load, label, onMessage }: Options<FromPage>): EmbeddedPage<ToPage> {
   const { PageHost } = services()
   const page = useRef<PageHandle>(null)
-  const [loaded, setLoaded] = useState<Result<{ default: string }>>()
+  const [loaded, setLoaded] = useState<Result<{ html: string }>>()
   useEffect(() => void attempt(load).then(setLoaded), [load])
 
   return {
     view: loaded && (
-      <PageHost
-        ref={page}
-        html={unwrap(loaded).default}
-        label={label}
-        onMessage={(text) => onMessage(JSON.parse(text))}
-      />
+      <PageHost ref={page} html={unwrap(loaded).html} label={label} onMessage={(text) => onMessage(JSON.parse(text))} />
     ),
     send: useCallback((message) => page.current?.post(JSON.stringify(message)), []),
   }
