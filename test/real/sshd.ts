@@ -9,7 +9,7 @@ import { freePort, requireProgram } from './programs'
 
 // Only this sshd sees these accounts and PAM rules.
 const ENTER = `for name in passwd shadow pam.d profile; do mount --bind "$1/$name" "/etc/$name"; done
-mkdir /run/sshd
+mkdir /run/sshd; touch /var/log/lastlog
 exec "$2" -D -e -f "$1/sshd_config"`
 
 /**

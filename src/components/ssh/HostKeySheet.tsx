@@ -6,7 +6,7 @@ import Text from '@/components/Text'
 import { hostAndPort } from '@/lib/address'
 import type { HostKeyFailure } from '@/stores/sshTrust'
 
-const LIST_FINGERPRINTS = 'cat /etc/ssh/*_key.pub | ssh-keygen -lf -'
+const LIST_FINGERPRINTS = 'cat /etc/ssh/*.pub | ssh-keygen -lf -'
 
 interface Props {
   failure: HostKeyFailure
