@@ -8,20 +8,16 @@ import type { OwnedShell, SshLogin } from '@/types/shell'
 import type { Channel } from './channel'
 import { commandOutput } from './commandOutput'
 import { failDropped } from './failures'
-import { createSlots } from './slots'
+import { createSlots, SLOTS } from './slots'
 import type { Purpose, SshConnection } from './sshConnection'
-
-// Together under OpenSSH's ten. They are counted apart, so that terminals and logs never keep a command waiting.
-const COMMAND_SLOTS = 5
-const LASTING_SLOTS = 4
 
 const IDLE_MS = 5 * 60_000
 const FIRST_PAUSE_MS = 1000
 const LONGEST_PAUSE_MS = 8000
 
 class SharedShell implements OwnedShell {
-  private readonly commandSlots = createSlots(COMMAND_SLOTS)
-  private readonly lastingSlots = createSlots(LASTING_SLOTS)
+  private readonly commandSlots = createSlots(SLOTS.command)
+  private readonly lastingSlots = createSlots(SLOTS.lasting)
   /** The one in use, and any that it replaced while they still carry a channel. */
   private readonly connections = new Set<SshConnection>()
   private current: SshConnection | undefined

@@ -8,6 +8,7 @@ import { Channel } from './channel'
 import { failDial, failDropped, failHandshake, failTunnel } from './failures'
 import { LoginSession } from './loginSession'
 import { opening, request } from './messages'
+import { createSlots, SLOTS } from './slots'
 import { Wire } from './wire'
 
 const KEEPALIVE_MS = 10_000
@@ -28,6 +29,7 @@ export class SshConnection {
   /** It has opened a channel before, so a failure to open the next is its own and not the server's rule. */
   private proven = false
   private readonly session: LoginSession
+  private readonly openingSlots = createSlots(SLOTS.opening)
   private retired = false
   private keepalive: ReturnType<typeof setInterval> | undefined
   private closeReason: SshDisconnectReason | undefined
@@ -64,9 +66,10 @@ export class SshConnection {
       purpose.kind === 'tunnel'
         ? opening.tunnel(WINDOW_BYTES, purpose.target)
         : opening.session(purpose.terminal ? TERMINAL_WINDOW_BYTES : WINDOW_BYTES)
+    const releaseSlot = await this.openingSlots()
     let opened
     try {
-      opened = await this.session.openChannel(message)
+      opened = await this.session.openChannel(message).finally(releaseSlot)
     } catch (error) {
       if (purpose.kind === 'tunnel' && error instanceof SshChannelError) failTunnel(purpose.target, error.reason)
       this.retire()
