@@ -18,7 +18,7 @@ import { toastFailure } from './toastStore'
 
 const LAST_SAMPLE_KEY = ['lastSample']
 
-export const NOT_CONNECTED: ConnectionState = { status: 'connecting', answering: false, ssh: 'none' }
+const NOT_CONNECTED: ConnectionState = { status: 'connecting', answering: false, ssh: 'none' }
 
 /** By server id. */
 export const useConnectionStore = create<Record<string, ConnectionState | undefined>>(() => ({}))

@@ -12,7 +12,7 @@ export const useToastStore = create<ToastState>(() => ({}))
 
 let timer: ReturnType<typeof setTimeout> | undefined
 
-export function hideToast(): void {
+function hideToast(): void {
   clearTimeout(timer)
   useToastStore.setState({ toast: undefined })
 }

@@ -3,7 +3,7 @@ import { fail } from '@/lib/failure'
 import { answerRequest, refuseUpgrade } from '../../dev/server/graphql/http'
 import { serveSocket } from '../../dev/server/graphql/socket'
 
-export const LONGEST_JITTER_MS = 3000
+const LONGEST_JITTER_MS = 3000
 
 const cut = (reason) => fail({ kind: 'unreachable', reason }, 'The link failed.')
 const untilAborted = (signal) => new Promise((resolve) => signal.addEventListener('abort', resolve))

@@ -6,7 +6,7 @@ import { onSecretsChange, replaceSecrets } from '@/lib/storage/vault'
 import { memoryStore } from './memoryStore'
 import { scriptedPush } from './scriptedPush'
 
-export const HOME_WIFI = 'wifi 192.0.2.0/24'
+const HOME_WIFI = 'wifi 192.0.2.0/24'
 export const GOOD_KEY = 'good-key'
 
 const json = (body) => ({ status: 200, body: JSON.stringify(body) })
