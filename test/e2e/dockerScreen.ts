@@ -3,7 +3,7 @@ import { test as base, expect } from './fixtures'
 
 export { expect }
 
-export function dockerIn(page, app) {
+function dockerIn(page, app) {
   const row = (name) => page.getByRole('group', { name, exact: true })
   const button = (name, within = page) => within.getByRole('button', { name, exact: true })
   return {

@@ -40,7 +40,7 @@ function onlyLostTheReply(failure: Failure, afterMs: number): boolean {
 const findScript = async (link: ServerLink) => (await shellOf(link).run(FIND_SCRIPT)).exitCode
 
 /** Gives the step of each target, in their order. */
-export type CheckUpdates = (link: ServerLink) => Promise<Result<UpdateStep[]>>
+type CheckUpdates = (link: ServerLink) => Promise<Result<UpdateStep[]>>
 
 /** Has the server update `targets` in turn, as one job that needs no more from the phone. */
 export function startUpdates(link: ServerLink, targets: Container[]): Promise<Result<CheckUpdates>> {
