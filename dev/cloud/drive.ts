@@ -1,4 +1,4 @@
-export interface DriveRequest {
+interface DriveRequest {
   method: string
   /** Path and query, as they follow https://www.googleapis.com. */
   url: string
@@ -6,7 +6,7 @@ export interface DriveRequest {
   body: string
 }
 
-export interface DriveReply {
+interface DriveReply {
   status: number
   body: string
 }

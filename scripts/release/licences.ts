@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import type { Work } from '@/types/notices'
 
-export type Licensed = Work & { terms: string }
+type Licensed = Work & { terms: string }
 
 interface Manifest {
   name: string

@@ -123,6 +123,6 @@ test.each(Object.keys(CLOUDS))(
         expect(settled.filter((entry) => entry.startsWith(id)).length).toBeLessThanOrEqual(2)
       }
     }
-    await fc.assert(fc.asyncProperty(steps, skews, scenario), { numRuns: Number(process.env.RUNS ?? 150) })
+    await fc.assert(fc.asyncProperty(steps, skews, scenario), { numRuns: Number(process.env.RUNS ?? 200) })
   },
 )

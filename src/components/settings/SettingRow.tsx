@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Row from '@/components/Row'
-import Text from '@/components/Text'
+import RowTitle from '@/components/RowTitle'
 import { TARGET } from '@/lib/theme'
 
 interface Props {
@@ -15,12 +15,7 @@ export default function SettingRow({ label, hint, children }: Props) {
   return (
     <Row wrap style={styles.row}>
       <View style={styles.words}>
-        <Text variant="row">{label}</Text>
-        {!!hint && (
-          <Text variant="hint" color="faint">
-            {hint}
-          </Text>
-        )}
+        <RowTitle title={label} hint={hint} />
       </View>
       {children}
     </Row>
@@ -29,5 +24,5 @@ export default function SettingRow({ label, hint, children }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, alignContent: 'center' },
-  words: { flexGrow: 1, flexBasis: 104, gap: 2, paddingVertical: 4 },
+  words: { flexDirection: 'row', flexGrow: 1, flexBasis: 104 },
 })
