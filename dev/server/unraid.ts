@@ -12,6 +12,7 @@ export type Headers = Record<string, string | string[] | undefined>
 export interface LoggedRequest extends GraphqlRequest {
   /** `upgrade` is the opening of a socket, and has an empty query. */
   via: 'http' | 'upgrade' | 'socket'
+  path?: string
   headers: Headers
   key: string | undefined
   at: number

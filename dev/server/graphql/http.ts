@@ -35,8 +35,8 @@ function graphqlIn(body = ''): GraphqlRequest {
   }
 }
 
-function log(server: Unraid, via: LoggedRequest['via'], { headers, body }: HttpRequest): LoggedRequest {
-  const request = { via, headers, key: headers['x-api-key']?.toString(), at: Date.now(), ...graphqlIn(body) }
+function log(server: Unraid, via: LoggedRequest['via'], { path, headers, body }: HttpRequest): LoggedRequest {
+  const request = { via, path, headers, key: headers['x-api-key']?.toString(), at: Date.now(), ...graphqlIn(body) }
   server.requests.push(request)
   return request
 }
