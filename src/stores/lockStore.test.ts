@@ -41,6 +41,19 @@ test.each([
   expect(isLocked()).toBe(false)
 })
 
+test.each([
+  ['saved', false],
+  ['that cannot be saved', true],
+])('after damaged settings, another setting %s does not turn it off', async (_, isFull) => {
+  await launch((plainStore) => plainStore.items.set('belfry.settings', '{'))
+  await app.unlock()
+  phone.storage.plainStore.failing.writes = isFull
+  await app.useSettingsStore.change({ theme: 'dark' })
+  expect(isOn()).toBe(true)
+  await app.loadSavedStores()
+  expect(isOn()).toBe(true)
+})
+
 test('neither a refusal nor a prompt that fails opens it or turns it off', async () => {
   await launch()
   phone.owner = 'refused'

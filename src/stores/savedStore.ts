@@ -8,40 +8,32 @@ import { toastFailure } from './toastStore'
 type SavedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Shows at once. If it cannot be saved, it is taken back and the owner is told. */
   change(patch: Partial<T>): Promise<Result<unknown>>
+  load(): Promise<void>
 }
 
-const loaders: (() => Promise<void>)[] = []
-let started = false
-
-/** A store that is kept on the device as one versioned record. */
-export function createSavedStore<T extends object>(name: string, format: RecordFormat<T>, defaults: T): SavedStore<T> {
+/** A store that is kept on the device as one versioned record. List it in `loadSavedStores`. */
+export function createSavedStore<T extends object>(
+  name: string,
+  format: RecordFormat<T>,
+  defaults: T,
+  ifUnreadable = defaults,
+): SavedStore<T> {
   const useStore = create<T>(() => defaults)
   let saved = defaults
   let writesUnderWay = 0
 
   const load = async () => {
-    saved = (await readOrReport(() => readRecord(name, format))) ?? defaults
+    saved = (await readOrReport(async () => (await readRecord(name, format)) ?? defaults)) ?? ifUnreadable
     useStore.setState(saved, true)
   }
-  loaders.push(load)
-  // A module that is loaded on first use has missed the start.
-  if (started) void load()
 
   const change = async (patch: Partial<T>) => {
     useStore.setState(patch)
     writesUnderWay++
-    const result = await attempt(() =>
-      updateRecord(name, format, (current) => ({ ...(current ?? defaults), ...patch })),
-    )
+    const result = await attempt(() => updateRecord(name, format, (current) => ({ ...(current ?? saved), ...patch })))
     if (result.ok) saved = result.value
     if (--writesUnderWay === 0) useStore.setState(saved, true)
     return toastFailure(result)
   }
-  return Object.assign(useStore, { change })
-}
-
-/** Reads every saved store from the device, at launch and after all local data has been deleted. */
-export async function loadSavedStores(): Promise<void> {
-  started = true
-  await Promise.all(loaders.map((load) => load()))
+  return Object.assign(useStore, { change, load })
 }

@@ -4,11 +4,11 @@ import { onSecretsChange } from '@/lib/storage/vault'
 import type { Unsubscribe } from '@/types/net'
 import type { Services } from '@/types/services'
 import { connections, followServers, showLastKnown } from './connectionStore'
+import { loadSavedStores } from './loadSavedStores'
 import { keepLocked } from './lockStore'
-import { loadSavedStores } from './savedStore'
 import { loadServers, useServersStore } from './serversStore'
 import { useActiveServerStore, useSessionStore } from './sessionStore'
-import { canReadSettings, useSettingsStore } from './settingsStore'
+import { useSettingsStore } from './settingsStore'
 import { readOrReport } from './storageStore'
 import { keepInSync } from './syncStore'
 
@@ -18,14 +18,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
   const stores = [useServersStore, useActiveServerStore, useSessionStore]
   const { getState: settings } = useSettingsStore
   const pollSeconds = () => settings().pollSeconds
-  const [settingsReadable] = await Promise.all([
-    canReadSettings(),
-    readOrReport(clearEarlierInstall),
-    loadServers(),
-    loadSavedStores(),
-  ])
-  // Settings that cannot be read may have had the lock on.
-  if (!settingsReadable) useSettingsStore.setState({ appLock: true })
+  await Promise.all([readOrReport(clearEarlierInstall), loadServers(), loadSavedStores()])
 
   let liveId: string | undefined
   const reconcile = () => {

@@ -1,6 +1,7 @@
 import { expect } from './fixtures'
-import { everythingStored, startEditing } from './serverForm'
+import { everythingStored, formIn, startEditing } from './serverForm'
 import { test } from './settingsScreen'
+import { guestNamed, openViewer } from './vmScreens'
 
 /** Answers the stand-in for the biometric prompt. */
 function personAt(page, isOwner) {
@@ -64,4 +65,44 @@ test('someone who cannot unlock can only start afresh', async ({ phone, page }) 
   await expect(lockIn(page)).toBeHidden()
   await expect(page.getByRole('heading', { name: 'No servers yet' })).toBeVisible()
   expect(await everythingStored(page)).toEqual([])
+})
+
+test('starting afresh does not uncover a key that was being typed', async ({ phone, page }) => {
+  const person = personAt(page, true)
+  await phone.open({ servers: [], settings: { appLock: true } })
+  await phone.tap('Add')
+  await formIn(page).fill({ 'API key': 'half-typed-key' })
+  person.isOwner = false
+  await phone.toBackground()
+  await phone.toForeground()
+  await phone.tap('Cannot unlock?')
+  await phone.tap('Delete all local data')
+  await expect(lockIn(page)).toBeHidden()
+  await expect(page.getByRole('heading', { name: 'No servers yet' })).toBeVisible()
+  await expect(page.locator('input')).toHaveCount(0)
+})
+
+test("a VM's screen is not connected behind the lock, and takes no keys there", async ({ phone, page, server }) => {
+  const person = personAt(page, true)
+  const { screen, name } = guestNamed(server, 'Home Assistant')
+  const viewer = await openViewer(page, phone, name, { ssh: true, settings: { appLock: true } })
+  await viewer.connected()
+  await viewer.toggle('Keyboard').tap()
+
+  person.isOwner = false
+  await phone.toBackground()
+  await expect.poll(() => screen.connections).toBe(0)
+  server.commands.length = 0
+  await phone.toForeground()
+  await expect.poll(() => person.prompts).toHaveLength(2)
+  await expect.poll(() => server.openSockets).toBe(1)
+  await page.keyboard.type('stranger')
+  expect([screen.connections, server.commands.filter((command) => command.includes('--domain'))]).toEqual([0, []])
+
+  const before = screen.updatesSent
+  person.isOwner = true
+  await phone.tap('Unlock')
+  await expect.poll(() => screen.updatesSent).toBeGreaterThan(before)
+  await viewer.button('Tab').tap()
+  await expect.poll(() => screen.input.keys).toEqual(['Tab'])
 })

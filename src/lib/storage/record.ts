@@ -12,13 +12,10 @@ export interface RecordFormat<T> {
   schema: z.ZodMiniType<T>
   /** Step n turns format n + 1 into n + 2, so the current format is one more than their number. */
   migrations?: ((old: unknown) => unknown)[]
-  store?: 'plainStore' | 'secureStore'
 }
 
 const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() })
 const writeInTurn = inTurn()
-
-const storeOf = (format: RecordFormat<unknown>) => services()[format.store ?? 'plainStore']
 
 function decode<T>(text: string, { schema, migrations = [] }: RecordFormat<T>): T | undefined {
   try {
@@ -38,8 +35,8 @@ export function orStorageFailure<T>(work: Promise<T>, doing: string): Promise<T>
 /** Undefined when there is no such record. One that cannot be read is a failure, and stays where it is. */
 export async function readRecord<T>(name: string, format: RecordFormat<T>): Promise<T | undefined> {
   const unreadable = () => fail({ kind: 'storage' }, `Belfry could not read ${format.label}. Nothing was deleted.`)
-  const text = await storeOf(format)
-    .getItem(KEY_PREFIX + name)
+  const text = await services()
+    .plainStore.getItem(KEY_PREFIX + name)
     .catch(unreadable)
   return text === null ? undefined : (decode(text, format) ?? unreadable())
 }
@@ -47,7 +44,7 @@ export async function readRecord<T>(name: string, format: RecordFormat<T>): Prom
 /** Reads, changes and writes. Text that cannot be read is first copied aside, under `belfry.unreadable.`. */
 export function updateRecord<T>(name: string, format: RecordFormat<T>, change: (current?: T) => T): Promise<T> {
   const write = async () => {
-    const store = storeOf(format)
+    const store = services().plainStore
     const text = await store.getItem(KEY_PREFIX + name)
     const current = text === null ? undefined : decode(text, format)
     if (text !== null && current === undefined) {
@@ -61,6 +58,6 @@ export function updateRecord<T>(name: string, format: RecordFormat<T>, change: (
 }
 
 export function removeRecord(name: string, format: RecordFormat<unknown>): Promise<void> {
-  const remove = () => storeOf(format).removeItem(KEY_PREFIX + name)
+  const remove = () => services().plainStore.removeItem(KEY_PREFIX + name)
   return orStorageFailure(writeInTurn(remove), `delete ${format.label}`)
 }
