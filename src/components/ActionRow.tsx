@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { validActions, type ActionName, type Resource } from '@/lib/actionRules'
-import { formatPercent, joinFacts } from '@/lib/format'
 import type { Tone } from '@/lib/theme'
 import { usePendingAction } from '@/queries/actions'
 import { useAnswering } from '@/queries/server'
@@ -34,12 +33,7 @@ export default function ActionRow<R extends Resource>({ resource, id, state, sub
   const answering = useAnswering()
   return (
     <Row wrap>
-      {pending && (
-        <LoadingState
-          compact
-          label={joinFacts(pending.label, pending.percent !== undefined && formatPercent(pending.percent))}
-        />
-      )}
+      {pending && <LoadingState compact label={pending.label} />}
       {validActions(resource, state).map((name) => {
         const action: RowAction | false | undefined = actions[name]
         if (!action || (pending && !(action.interrupts && pending.following && pending.action !== name))) return null

@@ -5,13 +5,13 @@ import { services } from '@/lib/services'
 import { callServer, connectionStateOf } from '@/stores/connectionStore'
 import { batchOf, beginBatch, changeBatch, isUnderWay, useBatchStore } from '@/stores/containerBatchStore'
 import type { Container } from '@/types/container'
+import { NOT_ANSWERING } from './actions'
 import { cacheOf } from './cache'
 import { runContainerCommand, runUpdates, type Outcome } from './containerActions'
 import { containersQuery, knownContainers } from './containers'
 import { useAnswering, useServerId } from './server'
 
 const WAIT_STEP_MS = 250
-const NOT_ANSWERING = 'Not sent, because the server stopped answering.'
 
 export function useCanBeginBatch(): boolean {
   const serverId = useServerId()
