@@ -20,7 +20,11 @@ const PACE = {
 }
 
 /** Unlike a SMART verdict, these are soon out of date. */
-const NO_STATES = { unlisted: [], unmountable: [], asleep: [] }
+const OUT_OF_DATE = {
+  // While SSH is out of reach, a disk that slept when last seen would keep its temperature hidden.
+  dashboard: { asleep: [] },
+  card: { unlisted: [], unmountable: [], asleep: [] },
+}
 
 const containerStatusesQuery = { key: ['containerStatuses'], read: readContainerStatuses, poll: true, persist: true }
 
@@ -64,7 +68,7 @@ export function useAttention(where: keyof typeof PACE, now: number): Attention {
     const storage = read(views.storage)
     const host = hasSsh || !answering ? read(views.host) : undefined
     return {
-      storage: storage && withHostDisks(storage, host && (where === 'card' ? { ...host, ...NO_STATES } : host)),
+      storage: storage && withHostDisks(storage, host && { ...host, ...OUT_OF_DATE[where] }),
       fillLimits: read(views.fillLimits),
       parity: read(views.parity),
       containers: read(views.containers),

@@ -62,6 +62,16 @@ test.describe('Needs attention', { tag: '@daily-attention' }, () => {
     await expect(page.getByText('Fan 2 has stopped')).toBeVisible()
   })
 
+  test('a disk that slept when SSH last answered is still seen to run hot', async ({ page, app, server }) => {
+    await app.open({ ssh: true })
+    await expect(group(page, 'All is well')).toBeVisible()
+    await server.switchSsh(false)
+    server.dropSsh()
+    Object.assign(slotNamed(server, 'disk2'), { asleep: false, tempC: 58 })
+    await page.getByRole('button', { name: 'Refresh' }).tap()
+    await expect(finding(page, 'disk2 is hot')).toBeVisible()
+  })
+
   test('a disk that fails shows as soon as its alert is pushed', async ({ page, app, server }) => {
     await app.open({ ssh: true })
     await expect(group(page, 'All is well')).toBeVisible()
