@@ -11,12 +11,20 @@ export const secretName = {
   vnc: (vmUuid: string) => `vnc:${vmUuid}` as const,
 }
 
+const without = (secrets: Secrets, isDropped: (name: string) => boolean): Secrets =>
+  Object.fromEntries(Object.entries(secrets).filter(([name]) => !isDropped(name)))
+
 export function extraHeaders(secrets: Secrets): Record<string, string> {
   return Object.fromEntries(
     Object.entries(secrets).flatMap(([name, value]) =>
       name.startsWith(HEADER_PREFIX) && value !== undefined ? [[name.slice(HEADER_PREFIX.length), value]] : [],
     ),
   )
+}
+
+/** What `address` may receive. Beside an HTTPS address, the extra headers are that one's, and never go unencrypted. */
+export function secretsFor(address: Address, other: Address | undefined, secrets: Secrets): Secrets {
+  return !address.useHttps && other?.useHttps ? without(secrets, (name) => name.startsWith(HEADER_PREFIX)) : secrets
 }
 
 /** The networks on which the owner has agreed to use this address, or undefined if they never agreed to it. */
@@ -37,6 +45,5 @@ export function withoutStaleTrust(secrets: Secrets, server: SavedServer): Secret
     secretName.certificate(address),
     secretName.hostKey({ host: address.host, port: server.sshPort }),
   ])
-  const isStale = (name: string) => /^(address|certificate|hostKey):/.test(name) && !current.includes(name)
-  return Object.fromEntries(Object.entries(secrets).filter(([name]) => !isStale(name)))
+  return without(secrets, (name) => /^(address|certificate|hostKey):/.test(name) && !current.includes(name))
 }

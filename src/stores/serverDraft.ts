@@ -3,7 +3,7 @@ import { sshLogin } from '@/lib/connection/sshAccess'
 import { testAddress } from '@/lib/connection/testAddress'
 import { attempt, unwrap } from '@/lib/failure'
 import { checkLogin } from '@/lib/net/ssh/checkLogin'
-import { agreedNetworks, agreement } from '@/lib/secrets'
+import { agreedNetworks, agreement, secretsFor } from '@/lib/secrets'
 import { addressFindings, SSH_INCOMPLETE, SSH_OFF, sshFinding } from '@/lib/serverForm/findings'
 import type { ServerInput } from '@/lib/serverForm/formSchema'
 import { typedSecrets } from '@/lib/serverForm/formValues'
@@ -67,7 +67,11 @@ export class ServerDraft {
    */
   async test(input: ServerInput, target: Target): Promise<Report> {
     const network = await services().network.current()
-    const secrets = this.secretsWith(input)
+    const secrets = secretsFor(
+      target.address,
+      target.place === 'home' ? input.away : input.home,
+      this.secretsWith(input),
+    )
     const consent = agreement(secrets, target.address, network.id)
     const test = await testAddress(target, target.isNew ? { ...secrets, ...consent } : secrets, network)
     if (test.outcome.ok && target.isNew) this.trust(consent)

@@ -54,6 +54,7 @@ test.describe('a second address', { tag: '@daily-away' }, () => {
     await move(HOME_NETWORK, server, proxy)
     await expect(header(page)).toContainText('Home')
     await expect(live(page)).toBeVisible()
+    expect(JSON.stringify(server.requests)).not.toContain(TOKEN.value)
     const holders = (await everythingStored(page)).filter(([, value]) => value.includes(TOKEN.value))
     expect(holders.map(([key]) => key)).toEqual([expect.stringContaining(KEYCHAIN_PREFIX)])
   })

@@ -79,3 +79,23 @@ test('failing over to plain HTTP on a new network still asks first', async () =>
   expect(world.state.failure).toMatchObject({ kind: 'consentNeeded', address: { host: 'away.test' } })
   expect(world.keyWentTo()).toEqual([])
 })
+
+test('an address that was changed to plain HTTP elsewhere says so before the owner agrees', async () => {
+  const world = await scriptedConnection()
+  world.connection.start()
+  world.connection.serverChanged({ ...world.server, ...PLAIN })
+  await after(0)
+  expect(world.state.failure.message).toMatch(/changed to home.test.*plain HTTP/)
+})
+
+test.each([
+  ['beside an HTTPS one', { away: AWAY }, ['away.test']],
+  ['alone', {}, ['home.test']],
+])('with a plain HTTP address %s, the extra headers go to the proxy only', async (_case, details, hosts) => {
+  const world = await scriptedConnection({ ...PLAIN, ...details }, { 'header:x-proxy': 'token' })
+  world.connection.start()
+  await after(250)
+  expect(world.keyWentTo()).toEqual(['home.test'])
+  const carrying = world.requests.filter(({ headers }) => headers['x-proxy'])
+  expect([...new Set(carrying.map(({ host }) => host))]).toEqual(hosts)
+})

@@ -3,7 +3,7 @@ import { KEY_HEADER, knock, postTo } from '@/lib/api/knock'
 import { withDeadline } from '@/lib/deadline'
 import { attempt, fail, FailureError } from '@/lib/failure'
 import { createTransport } from '@/lib/net/transport'
-import { agreedNetworks, extraHeaders, secretName } from '@/lib/secrets'
+import { agreedNetworks, extraHeaders, secretName, secretsFor } from '@/lib/secrets'
 import type { GraphqlRequest } from '@/types/link'
 import type { HttpReply, Transport } from '@/types/net'
 import type { Failure } from '@/types/result'
@@ -34,11 +34,12 @@ export function postOn(
 
 /** The networks agreed for an address. One that the owner never agreed to on this device is a failure. */
 export function requireAgreement(secrets: Secrets, address: Address): string[] {
+  const risk = address.useHttps ? '' : ' It is plain HTTP, so others on the network could read them.'
   return (
     agreedNetworks(secrets, address) ??
     fail(
       { kind: 'consentNeeded', reason: 'address', address },
-      `This server's address was changed to ${authority(address)} elsewhere. Your credentials have not been sent there.`,
+      `This server's address was changed to ${authority(address)} elsewhere. Your credentials have not been sent there.${risk}`,
     )
   )
 }
@@ -76,9 +77,11 @@ export async function checkAddress(
 
 /** The address to use now: whichever answers, and home if both do. */
 export async function findRoute(server: SavedServer, secrets: Secrets, network: NetworkState): Promise<Route> {
-  const home = checkAddress({ place: 'home', address: addressOf(server) }, secrets, network, !!server.away)
+  const check = (place: Route['place'], address: Address, other: Address | undefined) =>
+    checkAddress({ place, address }, secretsFor(address, other, secrets), network, !!other)
+  const home = check('home', addressOf(server), server.away)
   if (!server.away) return home
-  const both = [home, checkAddress({ place: 'away', address: server.away }, secrets, network, true)]
+  const both = [home, check('away', server.away, server)]
   const outcomes = both.map((route) => attempt(() => route))
 
   const first = await Promise.race(outcomes)

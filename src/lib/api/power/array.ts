@@ -51,11 +51,14 @@ async function handOver(to: ArrayChange['to'], request: () => Promise<unknown>):
   return { to, sentAt: Date.now(), silence }
 }
 
-async function unlock(link: ServerLink, passphrase: string, hasSsh: boolean): Promise<unknown> {
+async function unlock(link: ServerLink, passphrase: string, sshAnswers: boolean): Promise<unknown> {
   const problem = passphraseProblem(passphrase)
   if (problem) fail({ kind: 'refusal' }, problem)
   // SSH comes first because it is always encrypted, and the API may be on plain HTTP.
-  if (!hasSsh) return send(link, UNLOCK, { passphrase })
+  if (!sshAnswers) {
+    if (!link.shell || (await link.address()).useHttps) return send(link, UNLOCK, { passphrase })
+    fail({ kind: 'refusal' }, 'SSH does not answer, and plain HTTP would expose the passphrase. It was not sent.')
+  }
   const stdin = encodeForm({ cmdStart: 'Start', luksKey: Buffer.from(passphrase).toString('base64') })
   const complaint = (await runOnHost(link, POST_FORM, { stdin })).trim()
   if (complaint) fail({ kind: 'refusal' }, complaint)

@@ -57,6 +57,16 @@ describe('an encrypted array', () => {
     expect(mutationsTo(server)).toHaveLength(way === 'api' ? 1 : 0)
   })
 
+  test.each([
+    ['HTTPS', true],
+    ['plain HTTP', false],
+  ])('whose SSH has stopped answering falls back on %s only if that is encrypted', async (_, useHttps) => {
+    const { server, api } = quickServer({ passphrase: PASSPHRASE })
+    const shell = { run: () => Promise.reject(new Error('The SSH connection was lost.')) }
+    const result = await startArray({ ...api, shell, address: async () => ({ useHttps }) }, PASSPHRASE)
+    expect([result.ok, mutationsTo(server).length]).toEqual([useHttps, Number(useHttps)])
+  })
+
   test('names the API that it needs without SSH', async () => {
     const { api } = quickServer({ apiVersion: '4.35.1', passphrase: PASSPHRASE })
     expect((await startArray(api, PASSPHRASE)).failure.message).toContain('4.36.0')
