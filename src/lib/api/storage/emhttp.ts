@@ -5,6 +5,7 @@ import { runOnHost } from '../host'
 /** Where emhttpd, Unraid's management process, keeps its state. It is in memory, so reading it wakes no disk. */
 export const STATE_DIR = '/var/local/emhttp'
 export const DISKS_INI = `${STATE_DIR}/disks.ini`
+export const DEVS_INI = `${STATE_DIR}/devs.ini`
 export const SMART_DIR = `${STATE_DIR}/smart`
 
 export const KIB = 1024

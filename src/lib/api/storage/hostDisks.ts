@@ -4,7 +4,7 @@ import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { Disk, DiskRole, HostDisks } from '@/types/storage'
 import { readFromHost } from '../host'
-import { DISKS_INI, KIB, SMART_DIR, STATE_DIR } from './emhttp'
+import { DEVS_INI, DISKS_INI, KIB, SMART_DIR } from './emhttp'
 import { figureIn, parseIni, type IniSection } from './ini'
 import { verdictIn } from './smartReport'
 import { identityIn, poolOf, spinOf } from './wire'
@@ -14,7 +14,7 @@ const SLOT_LINES = '^(\\[|type=|idSb="[^"]|sizeSb="[1-9]|status="DISK_NP_|spundo
 
 const READS = {
   slots: sh`grep -E ${SLOT_LINES} ${DISKS_INI}`,
-  unassigned: sh`cat ${`${STATE_DIR}/devs.ini`}`,
+  unassigned: sh`cat ${DEVS_INI}`,
   // With a second file, grep names the file of each line even on a server with one disk.
   verdicts: sh`cd ${SMART_DIR} && grep -E '^SMART (overall-health|Health Status)' * /dev/null`,
 }

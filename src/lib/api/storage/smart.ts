@@ -1,27 +1,34 @@
-import { attempt, unwrap } from '@/lib/failure'
+import { attempt } from '@/lib/failure'
 import { sh } from '@/lib/shell'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { Disk, SmartReading, SmartReport } from '@/types/storage'
-import { readFromHost } from '../host'
-import { SMART_DIR } from './emhttp'
-import { readHostDisks } from './hostDisks'
-import { figureIn } from './ini'
+import { readFromHost, shellOf } from '../host'
+import { DEVS_INI, DISKS_INI, SMART_DIR } from './emhttp'
+import { figureIn, parseIni } from './ini'
 import { parseSmartReport } from './smartReport'
+
+const READ_DEVICES = sh`grep -hE '^(\\[|device="[^"]|spundown=)' ${DISKS_INI} ${DEVS_INI}`
+
+/** What is on screen may be hours old: the disk may have gone to sleep, or a reboot given its device to another. */
+async function isAwakeThere(link: ServerLink, { id, device }: Disk): Promise<boolean> {
+  const slot = parseIni((await shellOf(link).run(READ_DEVICES)).stdout).get(id)
+  return !!slot && slot.device === device && slot.spundown !== '1'
+}
 
 const hasContent = (report: SmartReport) => report.verdict !== 'unknown' || report.attributes.length > 0
 
 /** From the disk if it is awake, else as Unraid last read it. Null if there is neither. */
-export function readSmart(link: ServerLink, { id, device }: Disk): Promise<Result<SmartReading | null>> {
+export function readSmart(link: ServerLink, disk: Disk): Promise<Result<SmartReading | null>> {
+  const { id, device } = disk
   return attempt(async () => {
     if (!device) return null
-    // The spin state on screen may be hours old.
-    const { asleep } = unwrap(await readHostDisks(link))
+    const isAwake = await isAwakeThere(link, disk)
     const bySlot = `${SMART_DIR}/${id}`
     const byDevice = `${SMART_DIR}/${device}`
     const read = await readFromHost(link, {
-      // Some USB bridges wake their disk even for `-n standby`, so one that is known to sleep is not asked at all.
-      fresh: asleep.includes(id) ? sh`true` : sh`smartctl -n standby -H -A -l error ${`/dev/${device}`}`,
+      // Some USB bridges wake their disk even for `-n standby`, so only one that is known to be awake is asked.
+      fresh: isAwake ? sh`smartctl -n standby -H -A -l error ${`/dev/${device}`}` : sh`true`,
       cached: sh`cat ${bySlot} || cat ${byDevice}`,
       cachedAt: sh`stat -c %Y ${bySlot} || stat -c %Y ${byDevice}`,
       now: sh`date +%s`,

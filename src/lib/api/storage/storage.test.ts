@@ -111,6 +111,22 @@ test('a sleeping disk is not asked for SMART even from a stale screen, and its c
   expect(server.commands.join()).not.toContain('smartctl')
 })
 
+test('SMART is asked only of a device that is still that disk, and awake', async () => {
+  const { server, ssh } = memoryServer()
+  const [disk1, disk2, disk3, dev1] = await Promise.all(
+    ['disk1', 'disk2', 'disk3', 'dev1'].map((id) => diskOf(ssh, id)),
+  )
+  slotNamed(server, 'disk3').smartFailed = true
+  for (const { device } of [disk2, disk3]) {
+    expect(unwrap(await readSmart(ssh, { ...disk1, device })).verdict).toBe('passed')
+  }
+  unwrap(await readSmart(ssh, { ...dev1, id: `/dev/${dev1.device}` }))
+  expect(server.commands.join()).not.toContain('smartctl')
+
+  unwrap(await readSmart(ssh, disk1))
+  expect(server.commands.join()).toContain(`smartctl -n standby -H -A -l error '/dev/${disk1.device}'`)
+})
+
 test('a new spin state shows while the API still has the old one', async () => {
   const { api, ssh } = memoryServer()
   const sentAt = unwrap(await sendSpin(ssh, 'standby', 'disk1'))
