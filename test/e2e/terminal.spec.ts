@@ -167,7 +167,7 @@ test.describe("a container's console", () => {
     await terminal.run('echo inside')
     await terminal.shows('inside')
     expect(shellsOf(server).map(({ command }) => command)).toEqual([
-      `docker exec -it '${findContainer(server, 'plex').id}' 'bash'`,
+      `docker exec -it -- '${findContainer(server, 'plex').id}' 'bash'`,
     ])
   })
 

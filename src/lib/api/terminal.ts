@@ -17,7 +17,7 @@ export function openTerminal(
   terminal: TerminalSize,
 ): Promise<Result<ShellChannel>> {
   return attempt(() => {
-    const command = container && sh`docker exec -it ${container.id} ${container.shell || DEFAULT_SHELL}`
+    const command = container && sh`docker exec -it -- ${container.id} ${container.shell || DEFAULT_SHELL}`
     return shellOf(link).open({ command, terminal })
   })
 }

@@ -50,7 +50,7 @@ export function containerLog(id: string): LogSource {
       const since = streamedUpTo === undefined ? [] : ['--since', new Date(streamedUpTo - 1000).toISOString()]
       const tail = (cursors.stdout.ms ?? cursors.stderr.ms) === undefined ? FIRST_LINES : KEPT_LINES
       return {
-        command: sh`docker logs --follow --timestamps --tail ${tail} ${since} ${id}`,
+        command: sh`docker logs --follow --timestamps --tail ${tail} ${since} -- ${id}`,
         read(lines, source) {
           const entries = lines.flatMap((line) => parseStamped(line) ?? []).flatMap(ifNew[source])
           if (entries.length > 0) streamedUpTo = Math.max(streamedUpTo ?? 0, cursors[source].ms ?? 0)
