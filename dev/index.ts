@@ -8,7 +8,16 @@ import { secureStore } from './standIns/secureStore'
 import { settingsServices } from './standIns/settingsServices'
 
 const haptic = () => undefined
+const moveReaderTo = () => undefined
 
 registerRootComponent(
-  createApp({ plainStore: AsyncStorage, secureStore, PageHost, haptic, ...netServices, ...settingsServices }),
+  createApp({
+    plainStore: AsyncStorage,
+    secureStore,
+    PageHost,
+    haptic,
+    moveReaderTo,
+    ...netServices,
+    ...settingsServices,
+  }),
 )

@@ -1,8 +1,10 @@
 import { useLayoutEffect, useRef, useState } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native'
 import { NavigationContainer } from '@react-navigation/native'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
+import { provideServices } from '@/lib/services'
+import { moveReaderTo } from '@/platform/screenReader'
 import { confirm } from '@/stores/confirmStore'
 import { useLayerStore } from '@/stores/layerStore'
 import Field from './Field'
@@ -26,6 +28,7 @@ const show = (children) =>
 
 beforeEach(() => {
   jest.useFakeTimers()
+  provideServices({ moveReaderTo })
   useLayerStore.setState({ layers: [] })
 })
 
@@ -51,6 +54,22 @@ test("the system's way back declines a question first, and then closes the sheet
   expect(onClose).not.toHaveBeenCalled()
   await goBackFrom('plex')
   expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+test('a screen reader is moved into each sheet that opens, and back to the one under it', async () => {
+  const sent = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent').mockClear()
+  const settle = () => act(() => jest.advanceTimersByTimeAsync(1000))
+  show(<Sheet title="plex" onClose={jest.fn()} />)
+  await settle()
+  await act(async () => void confirm({ title: 'Stop plex?' }))
+  await settle()
+  fireEvent.press(screen.getByText('Cancel'))
+  await settle()
+  expect(sent.mock.calls.map(([title, event]) => `${event} ${title.props.children}`)).toEqual([
+    'focus plex',
+    'focus Stop plex?',
+    'focus plex',
+  ])
 })
 
 test('a field in a sheet is never handed its old text after a keystroke', async () => {

@@ -7,8 +7,8 @@ import Divider from './Divider'
 import Portal from './layers/Portal'
 import SheetBody from './layers/SheetBody'
 import SheetPanel from './layers/SheetPanel'
+import SheetTitle from './layers/SheetTitle'
 import Row from './Row'
-import Text from './Text'
 
 interface Props {
   title: string
@@ -31,9 +31,9 @@ export default function Sheet({ title, onClose, submit, footer, scrollRef, child
       <SheetPanel role="dialog" label={title} onClose={onClose} guarded={!!submit}>
         <Row style={styles.header}>
           {submit && <Button variant="bare" tone="grey" label="Cancel" onPress={() => onClose()} />}
-          <Text role="heading" variant="sheetTitle" numberOfLines={2} style={[styles.title, submit && styles.centred]}>
+          <SheetTitle numberOfLines={2} style={[styles.title, submit && styles.centred]}>
             {title}
-          </Text>
+          </SheetTitle>
           <Button variant="bare" {...(submit ?? { label: 'Close', onPress: () => onClose() })} />
         </Row>
         <Divider />

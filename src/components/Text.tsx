@@ -1,8 +1,10 @@
+import type { Ref } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
 import { TYPE, type Ink } from '@/lib/theme'
 import { useTheme } from './useTheme'
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>
   variant?: keyof typeof TYPE
   color?: Ink
 }

@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react'
+import type { HostInstance } from 'react-native'
 import type { Sockets, SystemWeb, Unsubscribe } from './net'
 import type { SettingsServices } from './settingsServices'
 
@@ -52,4 +53,6 @@ export interface Services extends NetServices, SettingsServices {
   secureStore: KeyValueStore
   PageHost: ComponentType<PageHostProps>
   haptic(kind: Haptic): void
+  /** Moves a screen reader's focus. The keyboard's stays where it is. */
+  moveReaderTo(element: HostInstance): void
 }

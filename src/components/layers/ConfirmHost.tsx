@@ -7,6 +7,7 @@ import { SPACE } from '@/lib/theme'
 import { useConfirmStore } from '@/stores/confirmStore'
 import Portal from './Portal'
 import SheetPanel from './SheetPanel'
+import SheetTitle from './SheetTitle'
 
 export default function ConfirmHost() {
   const asked = useConfirmStore((state) => state.asked)
@@ -17,9 +18,7 @@ export default function ConfirmHost() {
     <Portal>
       <SheetPanel role="alertdialog" label={title} onClose={() => answer(false)}>
         <ScrollView contentContainerStyle={styles.body}>
-          <Text role="heading" variant="sheetTitle">
-            {title}
-          </Text>
+          <SheetTitle>{title}</SheetTitle>
           {!!message && <Text color="supporting">{message}</Text>}
           <Row wrap style={styles.answers}>
             <Button tone="grey" label={cancelLabel} onPress={() => answer(false)} style={styles.answer} />

@@ -1,4 +1,4 @@
-import { use, useEffect, useEffectEvent, type ReactNode } from 'react'
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import {
   Animated,
   BackHandler,
@@ -16,6 +16,9 @@ import { FIXED, MAX_WIDTH, RADIUS, SPACE } from '@/lib/theme'
 import { removeLayer } from '@/stores/layerStore'
 import { LayerScope } from './LayerHost'
 
+/** The sheet has risen, and no other lies over it. */
+export const InFront = createContext(false)
+
 interface Props {
   role: 'dialog' | 'alertdialog'
   label: string
@@ -31,7 +34,8 @@ export default function SheetPanel({ role, label, onClose, guarded, children }: 
   const { surface } = useTheme()
   const { top, left, right, bottom } = useSafeAreaInsets()
   const { height } = useWindowDimensions()
-  const risen = useGlide(leaving ? 0 : 1, 0, () => leaving && removeLayer(id))
+  const [hasRisen, setHasRisen] = useState(false)
+  const risen = useGlide(leaving ? 0 : 1, 0, () => (leaving ? removeLayer(id) : setHasRisen(true)))
   const translateY = risen.interpolate({ inputRange: [0, 1], outputRange: [height, 0] })
 
   const goBack = useEffectEvent(() => {
@@ -66,7 +70,7 @@ export default function SheetPanel({ role, label, onClose, guarded, children }: 
             { backgroundColor: surface, paddingBottom: bottom, transform: [{ translateY }] },
           ]}
         >
-          {children}
+          <InFront value={hasRisen && onTop}>{children}</InFront>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
