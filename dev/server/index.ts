@@ -1,6 +1,6 @@
 import { createServer as createHttpServer } from 'node:http'
 import { createServer as createHttpsServer } from 'node:https'
-import { makeCertificate, makeHostKey } from './listeners/identity'
+import { makeCertificate, makeHostKey, type Installed } from './listeners/identity'
 import { LOOPBACK, openPort } from './listeners/port'
 import { serveSsh } from './listeners/ssh'
 import type { LoginAttempt } from './listeners/sshLogin'
@@ -17,7 +17,7 @@ interface FakeServer extends Unraid {
   certificateFingerprint(): string
   hostKeyFingerprint(): string
   /** Both cut the connections that were made under the old one. */
-  swapCertificate(): Promise<void>
+  swapCertificate(installed?: Installed): Promise<void>
   swapHostKey(): void
   dropSsh(): void
   openConnections(service: Service): number
@@ -52,8 +52,8 @@ export async function startFakeServer(
     sshLogins,
     certificateFingerprint: () => certificate.fingerprint,
     hostKeyFingerprint: () => hostKey.fingerprint,
-    swapCertificate: async () => {
-      certificate = await makeCertificate(server.state.name)
+    swapCertificate: async (installed?: Installed) => {
+      certificate = await makeCertificate(server.state.name, installed)
       secure.setSecureContext(certificate)
       https.cutAll()
     },

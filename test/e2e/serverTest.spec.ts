@@ -86,7 +86,9 @@ test('a changed certificate receives nothing until it is trusted in Test', async
   await expect(page.getByText('Live', { exact: true })).toBeVisible()
   await server.swapCertificate()
   const received = server.requests.length
-  await expect(page.getByText(/no longer shows the one you trusted/).first()).toBeVisible()
+  const strip = page.getByRole('alert').filter({ hasText: 'no longer shows the one you trusted' })
+  await expect(strip).toHaveText(/^Certificate changed127.0.0.1 no longer .* nothing was sent.*Edit$/)
+  await expect(page.getByRole('button', { name: /^Switch server/ })).toContainText('Certificate changed')
   await expect(page.getByText('Trust this certificate')).toBeHidden()
 
   const form = formIn(page)

@@ -2,9 +2,17 @@ import { createHash, X509Certificate } from 'node:crypto'
 import { generate } from 'selfsigned'
 import { utils } from 'ssh2'
 
+/** A certificate that the owner has installed. With no `ca` it is self-signed. */
+export interface Installed {
+  name: string
+  ca?: { key: string; cert: string }
+}
+
 /** Like Unraid's own, it names the host and no IP address. The fingerprint is as OpenSSL prints it. */
-export async function makeCertificate(hostname: string): Promise<{ key: string; cert: string; fingerprint: string }> {
-  const name = `${hostname}.local`
+export async function makeCertificate(
+  hostname: string,
+  { name, ca }: Installed = { name: `${hostname}.local` },
+): Promise<{ key: string; cert: string; fingerprint: string }> {
   const subject = [
     { shortName: 'O', value: 'Self-signed' },
     { shortName: 'OU', value: 'Unraid' },
@@ -13,6 +21,7 @@ export async function makeCertificate(hostname: string): Promise<{ key: string; 
   const { private: key, cert } = await generate(subject, {
     keyType: 'ec',
     algorithm: 'sha256',
+    ca,
     extensions: [{ name: 'subjectAltName', altNames: [{ type: 2, value: name }] }],
   })
   return { key, cert, fingerprint: new X509Certificate(cert).fingerprint256 }
