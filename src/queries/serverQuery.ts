@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query'
 import { attempt, unwrap } from '@/lib/failure'
-import { callServer } from '@/stores/connectionStore'
+import { callServer, connectionStateOf } from '@/stores/connectionStore'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import { cacheOf } from './cache'
@@ -34,4 +34,14 @@ export function queryOptionsFor<T>(serverId: string, { key, read, staleMs = 1000
 /** Reads through the cache, outside a screen. */
 export function fetchServerQuery<T>(serverId: string, query: ServerQuery<T>): Promise<Result<T>> {
   return attempt(() => cacheOf(serverId).fetchQuery(queryOptionsFor(serverId, query)))
+}
+
+/** Drops what no screen is showing, provided that it can be read again. */
+export function forgetIdleReads(serverId: string): void {
+  if (!connectionStateOf(serverId).answering) return
+  cacheOf(serverId).removeQueries({
+    type: 'inactive',
+    fetchStatus: 'idle',
+    predicate: ({ options }) => typeof options.queryFn === 'function',
+  })
 }
