@@ -53,7 +53,7 @@ test.each([
   ['red: disk1 is disabled', withDisk({ status: 'disabled' })],
   ['red: disk1 is missing', withDisk({ status: 'missing' })],
   ['red: 2 disks are missing', withDisk({}, { unnamedMissing: 2 })],
-  ['red: disk1 has 1,024 errors', withDisk({ readErrors: 1024 })],
+  ['red: disk1 has 1,024 read errors', withDisk({ readErrors: 1024 })],
   ['amber: disk1 is hot', withDisk({ tempC: 51 })],
   ['red: disk1 is hot', withDisk({ tempC: 56 })],
   ['amber: disk1 is hot', withDisk({ isSsd: true, tempC: 60 })],

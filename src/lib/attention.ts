@@ -54,12 +54,13 @@ function diskVerdicts(disk: Disk, limits: FillLimits | undefined, unit: TempUnit
   const { id: diskId, name, pool, space, readErrors } = disk
   const found = findingAt({ at: 'storage', diskId })
   const [fault, heat, fill] = [FAULTS[disk.status], heatLevel(disk), fillLevel(disk, limits)]
-  const smart = found('red', `SMART failure on ${name}`, 'The disk expects to fail. Back it up and replace it.')
+  const smart = found('red', `SMART failure on ${name}`, 'It reports that it is failing. Back it up and replace it.')
   const fullness = `${pool ? `Pool ${pool}` : name} is ${formatPercent(usedPercent(space))} full`
   return [
     disk.smart === 'failed' && { ...smart, isSmartFailure: true },
     fault && found(fault[0], `${name} ${fault[1]}`, fault[2]),
-    !!readErrors && found('red', `${name} has ${counted(readErrors, 'error')}`, 'Check its SMART report and cables.'),
+    !!readErrors &&
+      found('red', `${name} has ${counted(readErrors, 'read error')}`, 'Check its SMART report and cables.'),
     heat && found(heat, `${name} is hot`, formatTemperature(disk.tempC, unit)),
     fill && found(fill, fullness, `${formatSize(space?.freeB)} free`),
   ]
@@ -74,7 +75,7 @@ function storageVerdicts(
     unnamedMissing > 0 &&
       inStorage('red', `${counted(unnamedMissing, 'disk is', 'disks are')} missing`, FAULTS.missing?.[2]),
     ...disks.flatMap((disk) => diskVerdicts(disk, limits, unit)),
-    arrayState === 'stopped' && inPower('amber', 'The array is stopped', 'Shares, containers and VMs are unavailable.'),
+    arrayState === 'stopped' && inPower('amber', 'The array is stopped', 'Shares, containers and VMs are offline.'),
   ]
 }
 

@@ -39,7 +39,7 @@ export default function StorageScreen({ route, navigation }: BottomTabScreenProp
   const header = (
     <View style={styles.header}>
       <QueryState view={view} what="the disks">
-        {(loaded) => <StorageBanners storage={loaded} />}
+        {(loaded) => <StorageBanners storage={loaded} onOpen={open} />}
       </QueryState>
       <ParityCard disks={view} />
       {storage && hostView.failure && <QueryState view={hostView} what="SMART over SSH" compact />}
@@ -69,7 +69,13 @@ export default function StorageScreen({ route, navigation }: BottomTabScreenProp
         ItemSeparatorComponent={null}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          storage && <EmptyState icon="disk" title="No disks assigned" hint="Assign disks on the server's Main page." />
+          storage && (
+            <EmptyState
+              icon="disk"
+              title="No disks assigned"
+              hint="Assign them on the Main page in Unraid, and they will show here."
+            />
+          )
         }
       />
       {opened?.disk && (

@@ -86,8 +86,11 @@ test.describe('Needs attention', { tag: '@daily-attention' }, () => {
     await app.open()
     await expect(group(page, 'No problems found')).toContainText('not checked: SMART, containers')
     await app.shot('attention-gaps')
+    server.faults.refuse = { 'Query.array': 'permission denied' }
+    await page.getByRole('button', { name: 'Refresh' }).tap()
+    await expect(group(page, 'Health unknown')).toContainText('not checked: disks')
     await server.goDown()
-    await expect(group(page, 'Health unknown')).toBeVisible()
+    await expect(group(page, 'Health unknown')).toContainText('until the server answers')
   })
 
   test("each server's card has its own count, and opens no SSH connection for it", async ({

@@ -59,7 +59,7 @@ test('temperatures turn amber above 50 °C and red above 55 °C, in the chosen u
   await expect(row(page, 'disk2').getByText('124 °F')).toHaveCSS('color', AMBER)
   await expect(row(page, 'disk3').getByText('131 °F')).toHaveCSS('color', AMBER)
   await expect(row(page, 'disk4').getByText('133 °F')).toHaveCSS('color', RED)
-  await expect(row(page, 'disk4')).toContainText('Hot')
+  await expect(row(page, 'disk4')).toContainText('Very hot')
 })
 
 test('failing, disabled and missing disks are plain to see', async ({ app, page, server }) => {
@@ -91,6 +91,15 @@ test('failing, disabled and missing disks are plain to see', async ({ app, page,
     await app.shot(`disk-${name}`)
     await sheet.getByRole('button', { name: 'Close' }).tap()
   }
+})
+
+test('one failing disk is a tap away, and its sheet leads with the verdict', async ({ app, page, server }) => {
+  slotNamed(server, 'disk3').smartFailed = true
+  await page.setViewportSize({ width: 320, height: 480 })
+  await app.open({ ssh: true })
+  await app.tab('Storage')
+  await page.getByRole('alert').filter({ hasText: '1 disk needs attention' }).getByRole('button').tap()
+  await expect(page.getByRole('dialog', { name: 'disk3' }).getByRole('alert')).toBeInViewport({ ratio: 1 })
 })
 
 test('without SSH a missing disk is counted, and a stopped array leads to its controls', async ({

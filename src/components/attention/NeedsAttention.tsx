@@ -20,9 +20,10 @@ function QuietLine({ gaps, loading }: { gaps: string[]; loading: boolean }) {
   const isDown = useConnection((state) => !!state.failure)
   if (isDown) return <FactStrip icon="help" label="Health unknown" value="until the server answers" />
   if (loading || !answering) return <FactStrip icon="activity" label="Checking the server…" />
-  if (gaps.length > 0)
-    return <FactStrip icon="check" label="No problems found" value={`not checked: ${gaps.join(', ')}`} />
-  return <FactStrip icon="checkCircle" label="All is well" value="nothing needs attention" />
+  const unchecked = `not checked: ${gaps.join(', ')}`
+  if (gaps.includes('disks')) return <FactStrip icon="help" label="Health unknown" value={unchecked} />
+  if (gaps.length > 0) return <FactStrip icon="check" label="No problems found" value={unchecked} />
+  return <FactStrip icon="checkCircle" color="green" label="All is well" value="nothing needs attention" />
 }
 
 /** Answers "is my server all right?" */

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import AttentionCount from '@/components/attention/AttentionCount'
 import Card from '@/components/Card'
 import IconButton from '@/components/IconButton'
 import { services } from '@/lib/services'
@@ -49,9 +48,7 @@ export default function ServerCard({ server, choices, lifted, onOpen, onDrag }: 
           onAccessibilityAction={({ nativeEvent }) =>
             choices.find(({ label }) => label === nativeEvent.actionName)?.run()
           }
-        >
-          <AttentionCount />
-        </ServerSummary>
+        />
         {onDrag && (
           <IconButton
             icon="grip"

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import AttentionCount from '@/components/attention/AttentionCount'
 import Chip from '@/components/Chip'
 import Dot from '@/components/Dot'
 import Icon from '@/components/Icon'
@@ -16,12 +16,10 @@ import type { SavedServer } from '@/types/server'
 interface Props extends TouchableProps {
   server: SavedServer
   active: boolean
-  /** More chips. */
-  children?: ReactNode
 }
 
 /** The button that stands for a server, in the list and in the switcher. */
-export default function ServerSummary({ server, active, children, ...button }: Props) {
+export default function ServerSummary({ server, active, ...button }: Props) {
   const { label, tone } = useConnection(serverStatus)
   const now = useNow()
   const seen = server.lastSeenAt ? `last seen ${formatAge(server.lastSeenAt, now)}` : 'not seen yet'
@@ -37,7 +35,7 @@ export default function ServerSummary({ server, active, children, ...button }: P
             </Text>
           </Row>
           <Chip tone={tone} label={label} />
-          {children}
+          <AttentionCount />
         </Row>
         <Text variant="hint" color="faint">
           {joinFacts(server.host, seen)}

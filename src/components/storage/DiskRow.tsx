@@ -16,7 +16,7 @@ import CardSlice from './CardSlice'
 import { freeText, SMART_CHIPS, SPIN_WORDS, troublesOf } from './diskWords'
 import SpinToggle from './SpinToggle'
 
-const HEAT_WORDS = { amber: 'Warm', red: 'Hot' }
+const HEAT_WORDS = { amber: 'Hot', red: 'Very hot' }
 
 interface Props {
   disk: Disk

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import Banner from '@/components/Banner'
 import DetailRow from '@/components/DetailRow'
+import SectionHeading from '@/components/SectionHeading'
 import Sheet from '@/components/Sheet'
 import { sharesSpace, type DiskGroup } from '@/lib/diskGroups'
 import { temperatureLevel } from '@/lib/diskRules'
@@ -24,9 +25,13 @@ export default function DiskSheet({ disk, group, scannedAt, onClose }: Props) {
   const pooled = sharesSpace(group)
   const space = pooled ? group.space : disk.space
   const fileSystem = fileSystemText(pooled ? group.disks[0] : disk)
+  const health = !!device && <SmartSection disk={disk} scannedAt={scannedAt} />
+  const healthFirst = disk.smart === 'failed'
   return (
     <Sheet title={disk.name} onClose={onClose}>
       {status && <Banner tone={status.tone} title={status.label} message={status.meaning} />}
+      {healthFirst && health}
+      {healthFirst && <SectionHeading icon="disk" title="Details" />}
       <View>
         <DetailRow label="Model" value={disk.model ?? DASH} />
         <DetailRow label="Serial" value={disk.serial ?? DASH} mono />
@@ -51,7 +56,7 @@ export default function DiskSheet({ disk, group, scannedAt, onClose }: Props) {
           />
         )}
       </View>
-      {!!device && <SmartSection disk={disk} scannedAt={scannedAt} />}
+      {!healthFirst && health}
     </Sheet>
   )
 }

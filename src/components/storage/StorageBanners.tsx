@@ -7,17 +7,17 @@ import { SMART_CHIPS, troublesOf } from './diskWords'
 
 interface Props {
   storage: Storage
+  onOpen(diskId: string): void
 }
 
-function faultLine(disk: Disk): string | [] {
-  const faults = [...troublesOf(disk), SMART_CHIPS[disk.smart]].filter(({ tone }) => tone === 'red')
-  return faults.length > 0 ? `${disk.name}: ${faults.map(({ label }) => label).join(', ')}` : []
-}
+const faultsOf = (disk: Disk): string[] =>
+  [...troublesOf(disk), SMART_CHIPS[disk.smart]].filter(({ tone }) => tone === 'red').map(({ label }) => label)
 
 /** What must be seen without scrolling, however many disks there are. */
-export default function StorageBanners({ storage: { arrayState, disks, unnamedMissing } }: Props) {
+export default function StorageBanners({ storage: { arrayState, disks, unnamedMissing }, onOpen }: Props) {
   const { navigate } = useNavigation()
-  const faults = groupDisks(disks).flatMap((group) => group.disks.flatMap(faultLine))
+  const faulty = groupDisks(disks).flatMap((group) => group.disks.filter((disk) => faultsOf(disk).length > 0))
+  const only = faulty.length === 1 ? faulty[0] : undefined
   return (
     <>
       {unnamedMissing > 0 && (
@@ -27,11 +27,12 @@ export default function StorageBanners({ storage: { arrayState, disks, unnamedMi
           message="The API leaves missing disks out of the list. With SSH, Belfry names them."
         />
       )}
-      {faults.length > 0 && (
+      {faulty.length > 0 && (
         <Banner
           tone="red"
-          title={`${counted(faults.length, 'disk needs', 'disks need')} attention`}
-          message={faults.join('\n')}
+          title={`${counted(faulty.length, 'disk needs', 'disks need')} attention`}
+          message={faulty.map((disk) => `${disk.name}: ${faultsOf(disk).join(', ')}`).join('\n')}
+          action={only && { label: 'View disk', onPress: () => onOpen(only.id) }}
         />
       )}
       {arrayState !== 'started' && arrayState !== 'unknown' && (
