@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { validActions, type ActionName, type Resource } from '@/lib/actionRules'
 import type { Tone } from '@/lib/theme'
 import { usePendingAction } from '@/queries/actions'
@@ -24,15 +25,25 @@ interface Props<R extends Resource> {
   subject?: string
   /** Of these, it shows those that the state allows. */
   actions: Partial<Record<ActionName<R>, RowAction | false>>
+  /** In a list, buttons end the line, where a thumb reaches them. */
+  atEnd?: boolean
   /** More buttons, which stay while an action is pending. */
   children?: ReactNode
 }
 
-export default function ActionRow<R extends Resource>({ resource, id, state, subject, actions, children }: Props<R>) {
+export default function ActionRow<R extends Resource>({
+  resource,
+  id,
+  state,
+  subject,
+  actions,
+  atEnd,
+  children,
+}: Props<R>) {
   const pending = usePendingAction(resource, id)
   const answering = useAnswering()
   return (
-    <Row wrap>
+    <Row wrap style={atEnd && styles.atEnd}>
       {pending && <LoadingState compact label={pending.label} />}
       {validActions(resource, state).map((name) => {
         const action: RowAction | false | undefined = actions[name]
@@ -54,3 +65,7 @@ export default function ActionRow<R extends Resource>({ resource, id, state, sub
     </Row>
   )
 }
+
+const styles = StyleSheet.create({
+  atEnd: { justifyContent: 'flex-end' },
+})

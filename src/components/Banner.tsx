@@ -48,16 +48,18 @@ export default function Banner({
     <View role={tone === 'red' ? 'alert' : 'status'} style={[strip ? [styles.strip, gutters] : styles.banner, colors]}>
       <Row style={[styles.content, onDismiss && styles.dismissable]}>
         <Icon name={icon} color={tone} />
-        <View style={styles.words}>
-          {!!title && (
-            <Text variant="strong" color={tone}>
-              {title}
-            </Text>
-          )}
-          {!!message && <Text>{message}</Text>}
-          {children}
-        </View>
-        {action && <Button small tone={tone} {...action} style={styles.action} />}
+        <Row wrap style={styles.body}>
+          <View style={styles.words}>
+            {!!title && (
+              <Text variant="strong" color={tone}>
+                {title}
+              </Text>
+            )}
+            {!!message && <Text>{message}</Text>}
+            {children}
+          </View>
+          {action && <Button small tone={tone} {...action} style={styles.action} />}
+        </Row>
         {onDismiss && <IconButton icon="close" label="Dismiss" color="supporting" onPress={onDismiss} />}
       </Row>
     </View>
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
   strip: { borderBottomWidth: StyleSheet.hairlineWidth },
   content: { paddingHorizontal: SPACE.gutter },
   dismissable: { paddingRight: 0 },
-  words: { flex: 1, gap: 2, paddingVertical: 10 },
-  action: { maxWidth: '40%' },
+  body: { flex: 1 },
+  words: { flexGrow: 1, flexBasis: '60%', gap: 2, paddingVertical: 10 },
+  action: { marginVertical: 2 },
 })

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { IconName } from '@/icons'
 import { SPACE } from '@/lib/theme'
+import Centred from './Centred'
 import Icon from './Icon'
 import Text from './Text'
 
@@ -16,7 +17,7 @@ interface Props {
 
 export default function EmptyState({ icon, title, hint, children }: Props) {
   return (
-    <View style={styles.state}>
+    <Centred>
       <View style={styles.icon}>
         <Icon name={icon} size={64} color="faint" />
       </View>
@@ -29,12 +30,11 @@ export default function EmptyState({ icon, title, hint, children }: Props) {
         </Text>
       )}
       {!!children && <View style={styles.next}>{children}</View>}
-    </View>
+    </Centred>
   )
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.row, paddingVertical: 48 },
   icon: { opacity: 0.5, marginBottom: SPACE.row },
   words: { maxWidth: 288, textAlign: 'center' },
   next: { minWidth: 160, marginTop: SPACE.row, gap: SPACE.row },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { SPACE } from '@/lib/theme'
+import Centred from './Centred'
 import Spinner from './Spinner'
 import Text from './Text'
 
@@ -10,18 +11,19 @@ interface Props {
 }
 
 export default function LoadingState({ label, compact }: Props) {
-  return (
-    <View style={compact ? styles.line : styles.page}>
+  const parts = (
+    <>
+      {' '}
       <Spinner label={label} large={!compact} />
       <Text color="supporting" style={styles.words}>
         {label}
       </Text>
-    </View>
+    </>
   )
+  return compact ? <View style={styles.line}>{parts}</View> : <Centred>{parts}</Centred>
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.gutter, paddingVertical: 64 },
   line: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.row, paddingVertical: SPACE.gutter },
   words: { flexShrink: 1 },
 })

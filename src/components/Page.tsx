@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
 import { DARK } from '@/lib/theme'
 import { ServerScope } from '@/queries/server'
+import { findServer, useServersStore } from '@/stores/serversStore'
 import ConnectionStrip from './header/ConnectionStrip'
 import IconButton from './IconButton'
 import Text from './Text'
@@ -12,6 +13,7 @@ import { ThemeScope, useTheme } from './useTheme'
 
 interface Props {
   title: string
+  /** By default the name of the server that the page is about. */
   subtitle?: string
   /** Buttons at the end of the title bar. */
   actions?: ReactNode
@@ -25,7 +27,8 @@ export default function Page({ title, subtitle, actions, dark, children }: Props
   const navigation = useNavigation()
   const appTheme = useTheme()
   const theme = dark ? DARK : appTheme
-  const hasServer = !!use(ServerScope)
+  const serverId = use(ServerScope)
+  const secondLine = useServersStore((state) => subtitle ?? (serverId && findServer(serverId, state)?.name))
   return (
     <ThemeScope value={theme}>
       {dark && <StatusBar style="light" />}
@@ -40,15 +43,15 @@ export default function Page({ title, subtitle, actions, dark, children }: Props
             <Text role="heading" variant="title" numberOfLines={1}>
               {title}
             </Text>
-            {!!subtitle && (
+            {!!secondLine && (
               <Text variant="caption" color="faint" numberOfLines={1}>
-                {subtitle}
+                {secondLine}
               </Text>
             )}
           </View>
           {actions}
         </TopBar>
-        {hasServer && !dark && <ConnectionStrip />}
+        {!!serverId && !dark && <ConnectionStrip />}
         {children}
       </View>
     </ThemeScope>

@@ -26,5 +26,5 @@ export default function ScreenScroll({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.gutter },
+  content: { gap: SPACE.gutter },
 })

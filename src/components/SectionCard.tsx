@@ -5,12 +5,14 @@ import Card from './Card'
 import SectionHeading, { type SectionHeadingProps } from './SectionHeading'
 
 interface Props extends SectionHeadingProps {
+  /** Buttons' targets are taller than their faces, and make up part of the padding under them. */
+  endsInButtons?: boolean
   children?: ReactNode
 }
 
-export default function SectionCard({ children, ...heading }: Props) {
+export default function SectionCard({ endsInButtons, children, ...heading }: Props) {
   return (
-    <Card role="group" aria-label={heading.title} style={styles.card}>
+    <Card role="group" aria-label={heading.title} style={[styles.card, endsInButtons && styles.tight]}>
       <SectionHeading {...heading} />
       {children}
     </Card>
@@ -19,4 +21,5 @@ export default function SectionCard({ children, ...heading }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.row },
+  tight: { paddingBottom: 7 },
 })

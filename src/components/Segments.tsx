@@ -28,7 +28,13 @@ export default function Segments<T extends string | number>({ label, options, va
             onPress={() => onChange(option.value)}
             style={[styles.segment, colors]}
           >
-            <Text variant="name" color={chosen ? 'onFill' : 'strong'} style={styles.label}>
+            <Text
+              variant="name"
+              color={chosen ? 'onFill' : 'strong'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -51,7 +51,7 @@ export default function Sheet({ title, onClose, submit, footer, scrollRef, child
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.form, paddingVertical: 4 },
-  title: { flex: 1, paddingVertical: SPACE.row },
+  title: { flex: 1, marginVertical: SPACE.row },
   centred: { textAlign: 'center' },
   footer: { padding: SPACE.form, gap: SPACE.gutter },
 })

@@ -11,7 +11,7 @@ import { useGutters } from '@/components/usePagePadding'
 import { usePendingAction } from '@/queries/actions'
 import { ALL_UNREAD, archiveAll } from '@/queries/notifications/actions'
 import { useUnreadCount } from '@/queries/notifications/counts'
-import { useAnswering, useServer, useServerId } from '@/queries/server'
+import { useAnswering, useServerId } from '@/queries/server'
 import type { NotificationBox } from '@/types/notification'
 
 const BOXES = [
@@ -26,8 +26,8 @@ export default function NotificationsScreen() {
   const unread = useUnreadCount()
   const archiving = !!usePendingAction('allNotifications', ALL_UNREAD)
   return (
-    <Page title="Notifications" subtitle={useServer()?.name}>
-      <Row style={[styles.toolbar, useGutters()]}>
+    <Page title="Notifications">
+      <Row wrap style={[styles.toolbar, useGutters()]}>
         <UnderlinedTabs label="Notifications to show" options={BOXES} value={box} onChange={setBox} />
         {box === 'unread' && (
           <Button

@@ -29,7 +29,7 @@ export default function PowerScreen() {
         {activity && (
           <>
             <ArrayCard activity={activity} />
-            <NeedsSsh what="The API has no mover, reboot or shutdown." />
+            <NeedsSsh what="The mover, reboot and shutdown" />
             <MoverCard activity={activity} />
             <MachineCard activity={activity} />
           </>

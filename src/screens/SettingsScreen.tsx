@@ -42,7 +42,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
         <SettingsGroup title="Privacy">
           <SwitchRow
             label="App lock"
-            hint="Ask for your face, fingerprint or passcode, and hide Belfry in the task switcher"
+            hint="Ask for your face, fingerprint or passcode, and hide Belfry in the task switcher."
             value={appLock}
             onChange={switchAppLock}
           />

@@ -6,7 +6,6 @@ import ScreenList from '@/components/ScreenList'
 import ShareCard from '@/components/shares/ShareCard'
 import Text from '@/components/Text'
 import { SPACE } from '@/lib/theme'
-import { useServer } from '@/queries/server'
 import { useShares } from '@/queries/shares'
 
 export default function SharesScreen() {
@@ -19,11 +18,11 @@ export default function SharesScreen() {
             <EmptyState
               icon="folder"
               title="No shares"
-              hint="Shares are made on Unraid's Shares page, and show while the array is started."
+              hint="Add one on the Shares page in Unraid, and it will show here while the array is started."
             />
           ) : (
             <Text variant="hint" color="faint">
-              Space is that of the disks or pool that hold a share, so shares kept together show the same figures.
+              Shares on the same disks show the same free space.
             </Text>
           )
         }
@@ -31,7 +30,7 @@ export default function SharesScreen() {
     </View>
   )
   return (
-    <Page title="Shares" subtitle={useServer()?.name}>
+    <Page title="Shares">
       <ScreenList
         data={view.data}
         keyExtractor={({ name }) => name}

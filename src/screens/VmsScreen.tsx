@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import Banner from '@/components/Banner'
 import EmptyState from '@/components/EmptyState'
+import ListHeading from '@/components/ListHeading'
 import QueryState from '@/components/QueryState'
 import ScreenList from '@/components/ScreenList'
 import ScreenScroll from '@/components/ScreenScroll'
-import SectionHeading from '@/components/SectionHeading'
 import NeedsSsh from '@/components/ssh/NeedsSsh'
 import VmCard from '@/components/vms/VmCard'
 import { SPACE } from '@/lib/theme'
@@ -14,9 +14,13 @@ import { useVmDetails, vmsQuery } from '@/queries/vms'
 const SERVICE_OFF = {
   icon: 'monitorOff',
   title: 'VM service is off',
-  hint: 'It runs while the array is started and VMs are enabled in Unraid, under Settings › VM Manager.',
+  hint: 'Start the array, and enable VMs in Unraid under Settings › VM Manager.',
 } as const
-const NO_VMS = { icon: 'monitor', title: 'No VMs', hint: "A VM that you add on Unraid's VMs page shows here." } as const
+const NO_VMS = {
+  icon: 'monitor',
+  title: 'No VMs',
+  hint: 'Add one on the VMs page in Unraid, and it will show here.',
+} as const
 
 export default function VmsScreen() {
   const list = useServerQuery(vmsQuery)
@@ -38,6 +42,7 @@ export default function VmsScreen() {
       renderItem={({ item }) => <VmCard vm={item} details={details.data?.[item.id]} />}
       ListHeaderComponent={
         <View style={styles.header}>
+          <ListHeading title="Virtual machines" count={list.data.length} />
           <QueryState view={list} what="VMs" />
           {details.failure && (
             <Banner
@@ -47,7 +52,6 @@ export default function VmsScreen() {
               action={{ label: 'Retry', onPress: details.refetch }}
             />
           )}
-          <SectionHeading icon="monitor" title="Virtual machines" count={list.data.length} />
         </View>
       }
       ListFooterComponent={<NeedsSsh what="vCPUs, RAM, a safe Stop and encrypted VNC" style={styles.footer} />}
@@ -56,6 +60,6 @@ export default function VmsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.gutter, paddingBottom: SPACE.gutter },
+  header: { gap: SPACE.row, marginTop: -SPACE.inline, marginBottom: SPACE.row },
   footer: { paddingTop: SPACE.row },
 })

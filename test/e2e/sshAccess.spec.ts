@@ -55,7 +55,7 @@ test('a refused password is tried again only when the owner says so', async ({ a
   expect(server.sshLogins.filter(({ method }) => method !== 'none')).toHaveLength(1)
 
   server.state.ssh.password = TEST_LOGIN.sshPassword
-  await tap(page, 'Try again')
+  await tap(page, 'Retry')
   await terminal.atPrompt()
 })
 
@@ -66,6 +66,6 @@ test('with SSH switched off, the terminal says where to switch it on', async ({ 
   await expect(page.getByText(/Use SSH .* Management Access/).last()).toBeVisible()
   await app.shot('terminal-ssh-off')
   await server.switchSsh(true)
-  await tap(page, 'Try again')
+  await tap(page, 'Retry')
   await terminal.atPrompt()
 })

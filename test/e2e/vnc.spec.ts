@@ -104,7 +104,7 @@ test('without SSH it asks first, and for the port', async ({ page, app, server }
   await app.shot('vnc-direct')
   await tryPort(String(server.ports.ssh))
   await expect(page.getByText('What that port sends is not VNC')).toBeVisible()
-  await viewer.button('Try again').tap()
+  await viewer.button('Retry').tap()
   await tryPort(` VNC:${await vncPortOf(server, guest)} `)
   await viewer.connected()
 })

@@ -41,14 +41,7 @@ export default function ApiSensors() {
       <Row wrap>
         <NeedsSsh />
         {has?.sensors && (
-          <Button
-            small
-            tone="grey"
-            label="Read now (wakes disks)"
-            busy={reading}
-            disabled={!answering}
-            onPress={readNow}
-          />
+          <Button small label="Read now (wakes disks)" busy={reading} disabled={!answering} onPress={readNow} />
         )}
       </Row>
     </>

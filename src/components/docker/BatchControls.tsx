@@ -1,9 +1,6 @@
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
 import Button from '@/components/Button'
-import CountBadge from '@/components/CountBadge'
-import Row from '@/components/Row'
-import Text from '@/components/Text'
+import ListHeading from '@/components/ListHeading'
 import { batchCommand } from '@/lib/containerList'
 import { counted } from '@/lib/format'
 import { runOnAll, useCanBeginBatch } from '@/queries/containerBatches'
@@ -35,29 +32,17 @@ export default memo(function BatchControls({ containers }: Props) {
 
   return (
     <>
-      <Row wrap>
-        <Row style={styles.title}>
-          <Text role="heading" variant="title">
-            Containers
-          </Text>
-          {containers.length > 0 && <CountBadge count={containers.length} />}
-        </Row>
-        <Row>
-          <Button
-            small
-            tone="green"
-            label="Start All"
-            disabled={!isFree || startable.length === 0}
-            onPress={() => runOnAll(serverId, 'start', startable)}
-          />
-          <Button small tone="red" label="Stop All" disabled={!isFree || stoppable.length === 0} onPress={askToStop} />
-        </Row>
-      </Row>
+      <ListHeading title="Containers" count={containers.length}>
+        <Button
+          small
+          tone="green"
+          label="Start All"
+          disabled={!isFree || startable.length === 0}
+          onPress={() => runOnAll(serverId, 'start', startable)}
+        />
+        <Button small tone="red" label="Stop All" disabled={!isFree || stoppable.length === 0} onPress={askToStop} />
+      </ListHeading>
       {batch && <BatchBanner batch={batch} />}
     </>
   )
-})
-
-const styles = StyleSheet.create({
-  title: { flexGrow: 1 },
 })

@@ -26,7 +26,7 @@ const EXTRAS_NOTE = `Stats, pause and updates need SSH, or Unraid API ${API_SINC
 const EVERYTHING: ListChoices = { search: '', filter: 'all', sort: 'name' }
 const NO_CONTAINERS: Container[] = []
 const NONE = { title: 'No containers', hint: 'Add one on the Apps or Docker page in Unraid, and it will show here.' }
-const OFF = { title: 'Docker is off', hint: 'Start the array, and enable Docker in Unraid under Settings → Docker.' }
+const OFF = { title: 'Docker is off', hint: 'Start the array, and enable Docker in Unraid under Settings › Docker.' }
 const NO_MATCH = { icon: 'search', title: 'No containers match' } as const
 const NO_UPDATES = { icon: 'update', title: 'No updates are waiting' } as const
 /** About two rows. */

@@ -61,7 +61,7 @@ export default function LogStatus({ log, found, hasStderr }: Props) {
         <Row style={[styles.row, styles.notice, { borderColor: line }]}>
           <Text variant="hint" color="supporting" style={styles.words}>
             Showing stdout only.{' '}
-            {hasSsh ? 'SSH, which brings stderr, does not answer.' : 'Unraid’s API leaves out stderr.'}
+            {hasSsh ? 'SSH, which brings stderr, does not answer.' : "Unraid's API leaves out stderr."}
           </Text>
           <NeedsSsh />
         </Row>

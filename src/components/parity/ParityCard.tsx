@@ -34,6 +34,7 @@ function cardFor(parity: ParityCheck) {
   if (idle && parityDisks + dataDisks === 0) return null
   return (
     <SectionCard
+      endsInButtons
       icon={isCheck(job) ? 'parity' : 'shieldAlert'}
       title={jobTitle(job)}
       trailing={<Chip {...CHIPS[status]} />}

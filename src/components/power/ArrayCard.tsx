@@ -64,7 +64,12 @@ export default function ArrayCard({ activity }: Props) {
   }
 
   return (
-    <SectionCard icon={locked ? 'lock' : 'database'} title="Array" trailing={<Chip label={label} tone={tone} />}>
+    <SectionCard
+      endsInButtons
+      icon={locked ? 'lock' : 'database'}
+      title="Array"
+      trailing={<Chip label={label} tone={tone} />}
+    >
       <Text color="supporting">
         {busy ?? (status.maintenanceMode ? 'In maintenance mode: no disk is mounted.' : meaning)}
       </Text>

@@ -36,8 +36,8 @@ export default function MachineCard({ activity }: Props) {
     if (agreed && (await shutDown(serverId))?.ok) showToast(`${name} is shutting down`)
   }
   return (
-    <SectionCard icon="power" title="Power">
-      <Text color="supporting">Both stop the containers, the VMs and the array in good order first.</Text>
+    <SectionCard endsInButtons icon="power" title="Power">
+      <Text color="supporting">A reboot or shutdown first stops the containers, VMs and array cleanly.</Text>
       <ActionRow
         resource="power"
         id="power"

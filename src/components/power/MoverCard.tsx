@@ -28,6 +28,7 @@ export default function MoverCard({ activity: { status, parity } }: Props) {
   }
   return (
     <SectionCard
+      endsInButtons={status.mover === 'idle'}
       icon="mover"
       title="Mover"
       trailing={<Chip label={running ? 'Running' : 'Idle'} tone={running ? 'green' : 'grey'} />}

@@ -25,7 +25,7 @@ export default function RefreshInterval() {
   const seconds = useSettingsStore((settings) => settings.pollSeconds)
   const { line } = useTheme()
   return (
-    <SettingRow label="Refresh interval" hint="For data that is not sent live">
+    <SettingRow label="Refresh interval" hint="For data that is not sent live.">
       <Row role="group" aria-label="Refresh interval" style={[styles.stepper, { borderColor: line }]}>
         <Step icon="minus" label="Refresh more often" seconds={STEPS_SECONDS.findLast((step) => step < seconds)} />
         <Text variant="name" aria-live="polite" style={styles.value}>{`${seconds} s`}</Text>

@@ -14,7 +14,7 @@ interface Props {
 export default function SettingRow({ label, hint, children }: Props) {
   return (
     <Row wrap style={styles.row}>
-      <View style={styles.words}>
+      <View style={[styles.words, !!hint && styles.wrapping]}>
         <RowTitle title={label} hint={hint} />
       </View>
       {children}
@@ -24,5 +24,6 @@ export default function SettingRow({ label, hint, children }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, alignContent: 'center' },
-  words: { flexDirection: 'row', flexGrow: 1, flexBasis: 104 },
+  words: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
+  wrapping: { flexBasis: 104 },
 })

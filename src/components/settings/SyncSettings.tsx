@@ -13,7 +13,7 @@ export default function SyncSettings() {
     <SettingsGroup title="Sync" note="Names and addresses sync. API keys and passwords stay on this device.">
       <SwitchRow
         label="Cloud sync"
-        hint={`Share the server list between your devices through ${services().cloud.name}`}
+        hint={`Share the server list between your devices through ${services().cloud.name}.`}
         value={isOn}
         onChange={switchSync}
       />

@@ -28,11 +28,13 @@ export default function ShareCard({ share }: Props) {
   )
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <Row>
-        <Icon name="folder" color="blue" />
-        <Text variant="name" style={styles.name}>
-          {name}
-        </Text>
+      <Row wrap style={styles.heading}>
+        <Row style={styles.title}>
+          <Icon name="folder" color="blue" />
+          <Text variant="name" style={styles.name}>
+            {name}
+          </Text>
+        </Row>
         {isProtected !== undefined && (
           <Chip tone={isProtected ? 'green' : 'amber'} label={isProtected ? 'Protected' : 'Unprotected files'} />
         )}
@@ -48,5 +50,7 @@ export default function ShareCard({ share }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.inline },
-  name: { flex: 1 },
+  heading: { rowGap: 4 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1 },
 })

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import { copyText } from '@/components/copyText'
+import HintRow from '@/components/HintRow'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { authorizedKeyLine, makeDeviceKey } from '@/lib/deviceKey'
@@ -52,12 +53,9 @@ export default function DeviceKeyField({ value, onChange }: Props) {
           </Row>
         </>
       ) : (
-        <Row>
-          <Text variant="hint" color="faint" style={styles.hint}>
-            Log in with a key made on this device, and keep no password on it.
-          </Text>
+        <HintRow hint="Or log in with a key made on this device, and store no password.">
           <Button small icon="key" label="Create key" onPress={create} />
-        </Row>
+        </HintRow>
       )}
     </View>
   )
@@ -65,5 +63,4 @@ export default function DeviceKeyField({ value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  hint: { flex: 1 },
 })

@@ -31,7 +31,7 @@ export default function HostKeySheet({ failure, onTrust, onClose }: Props) {
         />
       ) : (
         <Text color="supporting">
-          This is Belfry’s first SSH connection to {hostAndPort(failure)}. It will remember this key, and log in only to
+          This is the first SSH connection to {hostAndPort(failure)}. Belfry will remember this key, and log in only to
           the machine that holds it.
         </Text>
       )}
@@ -44,7 +44,7 @@ export default function HostKeySheet({ failure, onTrust, onClose }: Props) {
         </Text>
       </Card>
       <Text variant="hint" color="supporting">
-        To check it, run this in the terminal of Unraid’s web interface. One of its lines must hold the same
+        To check it, run this in the terminal of the Unraid web interface. One of its lines must hold the same
         fingerprint.
       </Text>
       <Text selectable variant="mono" color="supporting">

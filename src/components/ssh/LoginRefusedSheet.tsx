@@ -15,7 +15,7 @@ export default function LoginRefusedSheet({ message, onEdit, onRetry, onClose }:
       <Text>{message}</Text>
       <Text color="supporting">Belfry does not try again by itself, so that the server does not lock you out.</Text>
       <Button variant="filled" label="Edit login" onPress={onEdit} />
-      <Button label="Try again" onPress={onRetry} />
+      <Button label="Retry" onPress={onRetry} />
     </Sheet>
   )
 }

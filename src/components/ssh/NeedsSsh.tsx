@@ -1,9 +1,8 @@
 import { useState } from 'react'
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import type { StyleProp, ViewStyle } from 'react-native'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
-import Row from '@/components/Row'
-import Text from '@/components/Text'
+import HintRow from '@/components/HintRow'
 import type { IconName } from '@/icons'
 import type { Tone } from '@/lib/theme'
 import { useConnection, useServer, useServerId } from '@/queries/server'
@@ -57,14 +56,9 @@ export default function NeedsSsh({ what, page, style }: Props) {
           <Button variant="filled" label={remedy} onPress={resolve} />
         </EmptyState>
       ) : (
-        <Row style={style}>
-          {!!what && (
-            <Text variant="hint" color="faint" style={styles.what}>
-              {what}
-            </Text>
-          )}
+        <HintRow hint={what} style={style}>
           <Button small icon={icon} tone={tone} label={state} accessibilityHint={remedy} onPress={resolve} />
-        </Row>
+        </HintRow>
       )}
       {shown?.kind === 'hostKey' && (
         <HostKeySheet failure={shown} onTrust={() => trustHostKey(serverId, shown)} onClose={close} />
@@ -75,7 +69,3 @@ export default function NeedsSsh({ what, page, style }: Props) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  what: { flex: 1 },
-})

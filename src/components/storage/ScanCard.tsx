@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Row from '@/components/Row'
+import HintRow from '@/components/HintRow'
 import NeedsSsh from '@/components/ssh/NeedsSsh'
-import Text from '@/components/Text'
 import { useNow } from '@/components/useNow'
 import { formatAge, joinFacts } from '@/lib/format'
 import { useAnswering } from '@/queries/server'
@@ -21,17 +20,13 @@ export default function ScanCard({ scan: { data, reading, readNow } }: Props) {
   return (
     <Card style={styles.card}>
       <NeedsSsh what="Spin control and SMART alerts" />
-      <Row>
-        <Text variant="hint" color="faint" style={styles.what}>
-          {joinFacts('SMART and unassigned disks', data && `read ${formatAge(data.readAt, now)}`)}
-        </Text>
+      <HintRow hint={joinFacts('SMART and unassigned disks', data && `read ${formatAge(data.readAt, now)}`)}>
         <Button small label="Read now (wakes disks)" busy={reading} disabled={!answering} onPress={readNow} />
-      </Row>
+      </HintRow>
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 6 },
-  what: { flex: 1, paddingVertical: 4 },
 })

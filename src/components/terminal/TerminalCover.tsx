@@ -19,11 +19,11 @@ export default function TerminalCover({ failure, onRetry }: Props) {
   const hasSsh = useHasSsh()
   return (
     <ScrollView style={[StyleSheet.absoluteFill, { backgroundColor: page }]} contentContainerStyle={styles.content}>
-      <NeedsSsh page what="Unraid’s API has no shell, so Belfry opens one over SSH." />
+      <NeedsSsh page what="Unraid's API has no shell, so Belfry opens one over SSH." />
       {hasSsh && !failure && <LoadingState label="Connecting…" />}
       {hasSsh && failure && (
         <EmptyState icon="unplug" title="Could not connect" hint={failure.message}>
-          <Button variant="filled" label="Try again" onPress={onRetry} />
+          <Button variant="filled" label="Retry" onPress={onRetry} />
         </EmptyState>
       )}
     </ScrollView>

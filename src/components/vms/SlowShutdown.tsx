@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Button from '@/components/Button'
-import Row from '@/components/Row'
-import Text from '@/components/Text'
+import HintRow from '@/components/HintRow'
 import { SPACE } from '@/lib/theme'
 import { useAnswering, useServerId } from '@/queries/server'
 import { stopWaitingForVm } from '@/queries/vmActions'
@@ -25,10 +24,7 @@ export default function SlowShutdown({ vm }: Props) {
   }, [])
   if (!isSlow) return null
   return (
-    <Row style={styles.row}>
-      <Text variant="hint" color="supporting" style={styles.words}>
-        It may be installing updates, or asking a question on its screen.
-      </Text>
+    <HintRow hint="It may be installing updates, or asking a question on its screen." style={styles.row}>
       <Button
         small
         tone="grey"
@@ -37,11 +33,10 @@ export default function SlowShutdown({ vm }: Props) {
         disabled={!answering}
         onPress={() => stopWaitingForVm(serverId, vm)}
       />
-    </Row>
+    </HintRow>
   )
 }
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACE.inline },
-  words: { flex: 1 },
 })

@@ -45,6 +45,7 @@ export default function VmActions({ vm }: Props) {
         id={vm.id}
         state={vm.state}
         subject={vm.name}
+        atEnd
         actions={{
           start: { label: 'Start', tone: 'green', onPress: () => run('start') },
           stop: isSettled && { label: 'Stop', tone: 'red', onPress: () => run('stop') },

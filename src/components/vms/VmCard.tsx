@@ -37,7 +37,7 @@ function VmCard({ vm, details }: Props) {
           <Icon name={system.icon} size={20} />
         </View>
         <View style={styles.words}>
-          <Row>
+          <Row style={styles.line}>
             <Dot tone={status.tone} size={8} />
             <Text variant="name" numberOfLines={2} style={styles.words}>
               {vm.name}
@@ -60,8 +60,9 @@ export default memo(VmCard)
 
 const styles = StyleSheet.create({
   // The buttons' targets are taller than their faces, and make up the rest of the padding.
-  card: { gap: 4, paddingBottom: SPACE.inline },
-  top: { columnGap: SPACE.gutter },
-  system: { padding: 9, borderWidth: 1, borderRadius: RADIUS.field },
+  card: { gap: 2, padding: SPACE.gutter, paddingBottom: 4 },
+  top: { columnGap: 10 },
+  line: { columnGap: SPACE.inline },
+  system: { padding: 7, borderWidth: 1, borderRadius: RADIUS.field },
   words: { flex: 1, gap: 2 },
 })

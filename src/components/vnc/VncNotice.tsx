@@ -44,7 +44,7 @@ const ENDINGS: Record<VncEnd, Words> = {
 function wordsFor(state: VncState): Words | undefined {
   if (state.step === 'ended') return ENDINGS[state.cause]
   if (state.step !== 'failed') return undefined
-  return { icon: 'error', title: 'Could not connect', hint: state.message, retry: 'Try again' }
+  return { icon: 'error', title: 'Could not connect', hint: state.message, retry: 'Retry' }
 }
 
 interface Props {

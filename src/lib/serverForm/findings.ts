@@ -48,7 +48,7 @@ function aboutCertificate(address: Address, { fingerprint, valid }: ShownCertifi
         )
       : warning(
           'Unknown certificate',
-          `It is self-signed, as Unraid’s own is, or not valid for this address. Nothing was sent. ${compare}`,
+          `It is self-signed, as Unraid's own is, or not valid for this address. Nothing was sent. ${compare}`,
         )
   const secrets = { [secretName.certificate(address)]: valid ? undefined : fingerprint }
   return { ...finding, fingerprint, offer: { kind: 'trust', label: 'Trust this certificate', secrets } }

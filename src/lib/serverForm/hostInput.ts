@@ -54,12 +54,12 @@ export function readHostInput(input: string): TypedAddress | Problem {
   const [, scheme, authority = ''] = /^(?:([a-z]+):\/+|https?\/\/)?([^/?#]*)/.exec(text) ?? []
   if (/^https?\/\//.test(text)) return { problem: 'The colon after http or https is missing.' }
   if (scheme && !/^(http|ws)s?$/.test(scheme))
-    return { problem: 'Use the http or https address of Unraid’s web interface.' }
+    return { problem: "Use the http or https address of Unraid's web interface." }
   if (authority.includes('@')) return { problem: 'Leave out the user name and the @.' }
   if (/\s/.test(text)) return { problem: 'Enter one address, with no spaces in it.' }
 
   const [, host = authority, port] = /^(\[.*\]|[^:]*)(?::([^:]*))?$/.exec(authority) ?? []
-  if (!host) return { problem: 'Enter the server’s IP address or name.' }
+  if (!host) return { problem: "Enter the server's IP address or name." }
   if (port && !isPort(port)) return { problem: PORT_PROBLEM }
   const read = /[:[]/.test(host) ? readIpv6(host.replace(/^\[(.*)\]$/, '$1')) : readName(host)
   if ('problem' in read) return read

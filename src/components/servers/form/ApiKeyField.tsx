@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Row from '@/components/Row'
+import HintRow from '@/components/HintRow'
 import Text from '@/components/Text'
 import { KEYS_PAGE, neededPermissions } from '@/lib/permissions'
 import { SPACE } from '@/lib/theme'
@@ -21,12 +21,9 @@ export default function ApiKeyField({ form }: Props) {
   return (
     <View style={styles.field}>
       <FormField form={form} name="apiKey" label="API key" secret />
-      <Row>
-        <Text variant="hint" color="faint" style={styles.hint}>
-          Make one in Unraid under {KEYS_PAGE}, with the role Admin, or Viewer to only watch.
-        </Text>
+      <HintRow hint={`Make one in Unraid under ${KEYS_PAGE}, with the role Admin, or Viewer to only watch.`}>
         <Button small label="Permissions" aria-expanded={listed} onPress={() => setListed(!listed)} />
-      </Row>
+      </HintRow>
       {listed && (
         <Card inner style={styles.list}>
           <Text color="supporting">A key with no role needs these permissions.</Text>
@@ -43,6 +40,5 @@ export default function ApiKeyField({ form }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  hint: { flex: 1 },
   list: { gap: SPACE.inline },
 })

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useFieldArray } from 'react-hook-form'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Row from '@/components/Row'
+import HintRow from '@/components/HintRow'
 import Text from '@/components/Text'
 import { MAX_HEADERS } from '@/lib/serverForm/formSchema'
 import { SPACE } from '@/lib/theme'
@@ -17,21 +17,18 @@ export default function HeaderFields({ form }: Props) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'headers' })
   return (
     <>
-      <Row>
-        <View style={styles.words}>
-          <Text variant="row">Extra headers</Text>
-          <Text variant="hint" color="faint">
-            Up to {MAX_HEADERS}, for a reverse proxy over HTTPS. They are kept as secrets.
-          </Text>
-        </View>
-        <Button
-          small
-          icon="plus"
-          label="Add header"
-          disabled={fields.length >= MAX_HEADERS}
-          onPress={() => append({ name: '', value: '' })}
-        />
-      </Row>
+      <View>
+        <Text variant="row">Extra headers</Text>
+        <HintRow hint={`Up to ${MAX_HEADERS}, for a reverse proxy over HTTPS. They are kept as secrets.`}>
+          <Button
+            small
+            icon="plus"
+            label="Add header"
+            disabled={fields.length >= MAX_HEADERS}
+            onPress={() => append({ name: '', value: '' })}
+          />
+        </HintRow>
+      </View>
       {fields.map(({ id }, at) => (
         <Card key={id} inner role="group" aria-label={`Header ${at + 1}`} style={styles.header}>
           <FormField form={form} name={`headers.${at}.name`} label="Header name" />
@@ -51,7 +48,6 @@ export default function HeaderFields({ form }: Props) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 2 },
   header: { gap: SPACE.row, paddingBottom: 0 },
   remove: { alignSelf: 'flex-end', marginTop: -SPACE.row },
 })

@@ -83,7 +83,7 @@ export default function ServerForm({ draft, startAtSsh }: Props) {
           form={form}
           name="name"
           label="Name"
-          placeholder="The server’s own, if left empty"
+          placeholder="The server's own, if left empty"
           autoCapitalize="words"
         />
         <AddressFields form={form} place="home" />
