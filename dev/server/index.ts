@@ -10,7 +10,7 @@ import { Unraid } from './unraid'
 
 type Service = 'http' | 'https' | 'ssh'
 
-interface FakeServer extends Unraid {
+export interface FakeServer extends Unraid {
   host: string
   ports: Record<Service, number>
   sshLogins: LoginAttempt[]

@@ -18,5 +18,11 @@ export default function CountBadge({ count, tone = 'blue' }: Props) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.rowButton, overflow: 'hidden' },
+  badge: {
+    flexShrink: 0,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.rowButton,
+    overflow: 'hidden',
+  },
 })

@@ -23,10 +23,12 @@ export default function DetailRow({ label, value, color, mono, last, children }:
       <Text color="faint" style={styles.label}>
         {label}
       </Text>
-      <Text selectable variant={mono ? 'mono' : 'body'} color={color} style={styles.value}>
-        {value}
-      </Text>
-      {children}
+      <Row wrap style={styles.answer}>
+        <Text selectable variant={mono ? 'mono' : 'body'} color={color} style={styles.value}>
+          {value}
+        </Text>
+        {children}
+      </Row>
     </Row>
   )
 }
@@ -35,5 +37,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 38 },
   lined: { borderBottomWidth: StyleSheet.hairlineWidth },
   label: { maxWidth: '60%', paddingVertical: SPACE.row },
-  value: { flex: 1, textAlign: 'right', paddingVertical: SPACE.row },
+  answer: { flex: 1, justifyContent: 'flex-end', paddingVertical: SPACE.row },
+  value: { flexShrink: 1, textAlign: 'right' },
 })

@@ -3,7 +3,7 @@ function layoutFlaws() {
   const LEAST_TARGET = 44
   const SLACK = 1
   const CONTROLS = 'input, textarea, [role=button], [role=link], [role=switch], [role=tab], [role=radio]'
-  const PLAIN_WORDS = /(?<=^|\s)[a-z]{2,14}(?=[.,]?(\s|$))/gi
+  const PLAIN_WORDS = /(?<=^|\s)([a-z]{2,14}|[\d,.]{2,9})(?=[.,]?(\s|$))/gi
   const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]')
   const nameOf = (element) => `"${element.ariaLabel ?? element.textContent.slice(0, 60)}"`
   const textsOf = (element) => [...element.childNodes].filter((node) => node instanceof Text && node.data.trim())
@@ -35,7 +35,7 @@ function layoutFlaws() {
   return [
     ...controls.filter(isSmall).map((element) => `${nameOf(element)} is too small to tap`),
     ...[...controls, ...words].filter(sticksOut).map((element) => `${nameOf(element)} sticks out sideways`),
-    ...words.filter(breaksAWord).map((element) => `${nameOf(element)} breaks in the middle of a word`),
+    ...words.filter(breaksAWord).map((element) => `${nameOf(element)} breaks in the middle of a word or a figure`),
   ]
 }
 

@@ -21,9 +21,11 @@ export default function ApiSensors() {
   const isLive = (label: string) => cpu.data?.boardTemps.some((live) => live.label === label)
   return (
     <>
-      <QueryState compact view={cpu} what="the CPU temperature">
-        {(sensors) => <SensorList sensors={sensors} empty="The server reports no CPU temperature." />}
-      </QueryState>
+      {has?.cpuTemperature && (
+        <QueryState compact view={cpu} what="the CPU temperature">
+          {(sensors) => <SensorList sensors={sensors} empty="The server reports no CPU temperature." />}
+        </QueryState>
+      )}
       {scan && (
         <>
           <Text variant="label" color="supporting">

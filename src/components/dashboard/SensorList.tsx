@@ -24,13 +24,15 @@ export default function SensorList({ sensors: { boardTemps, fans }, empty }: Pro
     <View role="list" style={styles.grid}>
       {readings.map(({ icon, label, value }, at) => (
         <Card inner accessible role="listitem" aria-label={`${label}, ${value}`} key={at} style={styles.reading}>
-          <Icon name={icon} size={16} color="faint" />
-          <View style={styles.words}>
-            <Text variant="caption" color="faint" numberOfLines={2}>
-              {label}
+          <Text variant="caption" color="faint" numberOfLines={2}>
+            {label}
+          </Text>
+          <Row style={styles.figure}>
+            <Icon name={icon} size={14} color="faint" />
+            <Text variant="name" style={styles.value}>
+              {value}
             </Text>
-            <Text variant="name">{value}</Text>
-          </View>
+          </Row>
         </Card>
       ))}
     </View>
@@ -39,6 +41,7 @@ export default function SensorList({ sensors: { boardTemps, fans }, empty }: Pro
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.inline },
-  reading: { width: '49%', flexDirection: 'row', alignItems: 'center', gap: SPACE.row, padding: SPACE.row },
-  words: { flex: 1 },
+  reading: { width: '49%', gap: 2, paddingHorizontal: 10, paddingVertical: SPACE.row },
+  figure: { columnGap: 4 },
+  value: { flexShrink: 1 },
 })
