@@ -13,7 +13,7 @@ export async function features(link: ServerLink): Promise<Features> {
   return featuresOf(await link.apiVersion())
 }
 
-async function requestFor(link: ServerLink, operation: Operation<unknown>, variables: Variables) {
+async function requestFor(link: ServerLink, operation: Operation<unknown>, variables?: Variables) {
   const { document, needs } = operation
   // An operation that is the same on every release does not wait for the version.
   const has = typeof document === 'string' && !needs ? featuresOf(API_SINCE.belfry) : await features(link)
@@ -45,7 +45,6 @@ export async function send<T>(
 }
 
 interface Watcher<T> {
-  variables?: Variables
   next(value: T): void
   failed?(failure: Failure): void
   /** The socket is gone. The subscription starts again by itself on the next one. */
@@ -65,7 +64,7 @@ export function watch<T>(link: ServerLink, operation: Operation<T>, watcher: Wat
       watcher.failed?.(failure)
     }
   }
-  requestFor(link, operation, watcher.variables).then(
+  requestFor(link, operation).then(
     (request) => {
       if (!stopped) stop = link.subscribe({ request, next, dropped: watcher.dropped })
     },

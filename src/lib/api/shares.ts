@@ -3,20 +3,18 @@ import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { Share } from '@/types/share'
-import { maybe, readable } from './lenient'
+import { figure, maybe, readable } from './lenient'
 import { defineOperation } from './operation'
 import { send } from './request'
+import { KB } from './storage/emhttp'
 
-const KB = 1000
-
-const kilobytes = maybe(z.number().check(z.gte(0)))
 const disks = maybe(z.array(z.string()))
 const rowSchema = z.object({
   name: z.string(),
   comment: maybe(z.string()),
-  free: kilobytes,
-  used: kilobytes,
-  size: kilobytes,
+  free: figure,
+  used: figure,
+  size: figure,
   include: disks,
   exclude: disks,
   color: maybe(z.enum(['green-on', 'yellow-on'])),

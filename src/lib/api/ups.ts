@@ -1,11 +1,11 @@
 import * as z from 'zod/mini'
-import { attempt, unwrap } from '@/lib/failure'
+import { attempt } from '@/lib/failure'
 import { sh } from '@/lib/shell'
 import type { UpsStatus } from '@/types/dashboard'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import { runOnHost } from './host'
-import { maybe, readable } from './lenient'
+import { figure, maybe, nullIfItSays, readable } from './lenient'
 import { defineOperation } from './operation'
 import { features, send } from './request'
 
@@ -20,8 +20,6 @@ const STATUS_WORDS: [RegExp, UpsStatus['status']][] = [
   [/\bONBATT\b/, 'onBattery'],
   [/\bONLINE\b/, 'online'],
 ]
-
-const figure = maybe(z.number().check(z.nonnegative()))
 
 const UPS = defineOperation({
   document: (has) => `{ upsDevices {
@@ -65,8 +63,7 @@ export function parseApcaccess(output: string): UpsStatus {
 
 /** Leaves out each figure that may be made up. */
 async function readFromApi(link: ServerLink): Promise<UpsStatus | null> {
-  const reply = await attempt(() => send(link, UPS))
-  const [device] = !reply.ok && reply.failure.message.includes(NO_UPS) ? [] : unwrap(reply).upsDevices
+  const device = (await nullIfItSays(NO_UPS, send(link, UPS)))?.upsDevices[0]
   if (!device) return null
 
   const { chargeLevel, estimatedRuntime, loadPercentage, nominalPower } = { ...device.battery, ...device.power }

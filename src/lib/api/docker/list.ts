@@ -1,5 +1,5 @@
 import * as z from 'zod/mini'
-import { maybe, readable } from '@/lib/api/lenient'
+import { maybe, nullIfItSays, readable } from '@/lib/api/lenient'
 import { defineOperation } from '@/lib/api/operation'
 import { send } from '@/lib/api/request'
 import { attempt } from '@/lib/failure'
@@ -32,10 +32,7 @@ const STATUSES = defineOperation({
   reply: z.object({ docker: z.object({ containers: readable(z.pick(rowSchema, { names: true, status: true })) }) }),
 })
 
-async function nullIfOff<T>(read: () => Promise<T>): Promise<Result<T | null>> {
-  const result = await attempt(read)
-  return !result.ok && result.failure.message === 'Docker socket unavailable.' ? { ok: true, value: null } : result
-}
+const nullIfOff = <T>(read: () => Promise<T>) => attempt(() => nullIfItSays('Docker socket unavailable.', read()))
 
 /**
  * Null while the Docker service is off. Labels are most of a reply and never change for an id, so they are asked for

@@ -5,11 +5,12 @@ import { JOB_NAMES, whyNoCheck } from '@/lib/parityRules'
 import type { ServerLink } from '@/types/link'
 import type { ParityJob } from '@/types/parity'
 import type { Result } from '@/types/result'
-import { defineOperation, type Operation } from '../operation'
+import { nullIfItSays } from '../lenient'
+import { defineOperation } from '../operation'
 import { features, send } from '../request'
 import { submitForm } from '../storage/emhttp'
 import { UPDATE_ARRAY } from '../storage/wire'
-import { lacksHistoryFile } from './history'
+import { NO_HISTORY_FILE } from './history'
 import { readParity } from './status'
 
 export type RunControl = 'pause' | 'resume' | 'cancel'
@@ -32,10 +33,7 @@ const CONTROLS = {
   cancel: control('cancel', 'cmdCheckCancel'),
 }
 
-async function mutate(link: ServerLink, operation: Operation<unknown>, variables?: Record<string, unknown>) {
-  const reply = await attempt(() => send(link, operation, variables))
-  if (!lacksHistoryFile(reply)) unwrap(reply)
-}
+const mutate = (...call: Parameters<typeof send>) => nullIfItSays(NO_HISTORY_FILE, send(...call))
 
 /** Reads the state afresh first: a start would throw away the progress of a run that was paused elsewhere. */
 export function startCheck(link: ServerLink, correct: boolean): Promise<Result<void>> {

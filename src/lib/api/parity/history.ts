@@ -5,11 +5,11 @@ import type { ServerLink } from '@/types/link'
 import type { ParityHistoryEntry } from '@/types/parity'
 import type { Result } from '@/types/result'
 import { runOnHost } from '../host'
-import { readable } from '../lenient'
+import { figure, nullIfItSays, readable, text } from '../lenient'
 import { defineOperation } from '../operation'
 import { send } from '../request'
 import { figureIn } from '../storage/ini'
-import { figure, READ_ARRAY, text } from '../storage/wire'
+import { READ_ARRAY } from '../storage/wire'
 import { jobIn, readParity, resultOf } from './status'
 
 const HISTORY = defineOperation({
@@ -24,8 +24,7 @@ const QUARTER_HOUR_MS = 15 * 60_000
 const WIDEST_ZONE_MS = 14 * 3_600_000
 
 /** The API fails this way on a server that has never logged a run, even after it has sent a command. */
-export const lacksHistoryFile = (result: Result<unknown>): boolean =>
-  !result.ok && result.failure.message.startsWith('Parity history file not found')
+export const NO_HISTORY_FILE = 'Parity history file not found'
 
 /** Bytes a second, or in old entries text such as "140.6 MB/s". A canceled run has 0 or "Unavailable". */
 export function parseSpeed(speed: string | undefined): number | undefined {
@@ -36,10 +35,10 @@ export function parseSpeed(speed: string | undefined): number | undefined {
 
 /** Newest first, as the server has logged them. */
 export async function readLoggedRuns(link: ServerLink): Promise<ParityHistoryEntry[]> {
-  const reply = await attempt(() => send(link, HISTORY))
-  if (lacksHistoryFile(reply)) return []
+  const reply = await nullIfItSays(NO_HISTORY_FILE, send(link, HISTORY))
+  if (!reply) return []
   // The API makes a failed run out of a blank line.
-  const rows = unwrap(reply).parityHistory.filter((row) => row.date || row.duration)
+  const rows = reply.parityHistory.filter((row) => row.date || row.duration)
   return rows.map(({ date, duration, speed, status, errors }) => ({
     // The oldest entries have no year, and the API puts those in 2001, before there was an Unraid.
     date: date && new Date(date).getUTCFullYear() > 2002 ? date : undefined,

@@ -5,12 +5,12 @@ import { isCheck } from '@/lib/parityRules'
 import type { ServerLink } from '@/types/link'
 import type { ParityCheck, ParityHistoryEntry, ParityJob } from '@/types/parity'
 import type { Result } from '@/types/result'
-import { readable } from '../lenient'
+import { figure, readable, text } from '../lenient'
 import { defineOperation } from '../operation'
 import { send } from '../request'
 import { KIB } from '../storage/emhttp'
 import { figureIn } from '../storage/ini'
-import { arrayStateOf, figure, READ_ARRAY_AND_VARS, text } from '../storage/wire'
+import { arrayStateOf, READ_ARRAY_AND_VARS } from '../storage/wire'
 
 const sized = readable(z.object({ size: figure }))
 

@@ -3,10 +3,10 @@ import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { PowerStatus, StartObstacle } from '@/types/power'
 import type { Result } from '@/types/result'
-import { readable } from '../lenient'
+import { flag, readable, text } from '../lenient'
 import { defineOperation } from '../operation'
 import { send } from '../request'
-import { arrayStateOf, flag, READ_ARRAY_AND_VARS, text } from '../storage/wire'
+import { arrayStateOf, READ_ARRAY_AND_VARS } from '../storage/wire'
 
 const slots = readable(z.object({ fsType: text, status: text }))
 

@@ -1,15 +1,15 @@
 import * as z from 'zod/mini'
 import { totalSpace } from '@/lib/diskRules'
-import { attempt, unwrap } from '@/lib/failure'
+import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { ArrayState, Disk, DiskRole, DiskStatus, FillLimits, Space, Storage } from '@/types/storage'
 import { rawId } from '../ids'
-import { readable } from '../lenient'
+import { figure, flag, nullIfItSays, readable, text } from '../lenient'
 import { defineOperation } from '../operation'
 import { send } from '../request'
-import { KIB } from './emhttp'
-import { arrayStateOf, figure, flag, identityIn, poolOf, READ_ARRAY_AND_VARS, spinOf, text } from './wire'
+import { KB, KIB } from './emhttp'
+import { arrayStateOf, identityIn, poolOf, READ_ARRAY_AND_VARS, spinOf } from './wire'
 
 const SPACE_FIELDS = 'fsType fsSize fsFree fsUsed'
 const spaceSchema = z.object({ fsType: text, fsSize: figure, fsFree: figure, fsUsed: figure })
@@ -54,7 +54,6 @@ const FILL_LIMITS = defineOperation({
   reply: z.object({ info: z.object({ display: z.object({ warning: z.number(), critical: z.number() }) }) }),
 })
 
-const KB = 1000
 const PARITY_SLOTS = 2
 /** What Unraid goes by until the owner saves limits of their own. */
 const STOCK_FILL_LIMITS: FillLimits = { warningPct: 70, criticalPct: 90 }
@@ -143,10 +142,10 @@ export function readArrayUsage(link: ServerLink): Promise<Result<ArrayUsage>> {
 
 export function readFillLimits(link: ServerLink): Promise<Result<FillLimits>> {
   return attempt(async () => {
-    const reply = await attempt(() => send(link, FILL_LIMITS))
     // With display settings that leave the limits out, the API loses Unraid's defaults and trips over a NaN.
-    if (!reply.ok && reply.failure.message.includes('NaN')) return STOCK_FILL_LIMITS
-    const { warning, critical } = unwrap(reply).info.display
+    const reply = await nullIfItSays('NaN', send(link, FILL_LIMITS))
+    if (!reply) return STOCK_FILL_LIMITS
+    const { warning, critical } = reply.info.display
     return { warningPct: warning, criticalPct: critical }
   })
 }

@@ -8,6 +8,7 @@ export const DISKS_INI = `${STATE_DIR}/disks.ini`
 export const DEVS_INI = `${STATE_DIR}/devs.ini`
 export const SMART_DIR = `${STATE_DIR}/smart`
 
+export const KB = 1000
 export const KIB = 1024
 
 /** How long after a command its effect may take to show in the server's state. */

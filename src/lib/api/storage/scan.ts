@@ -3,10 +3,9 @@ import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
 import type { DiskScan } from '@/types/storage'
-import { maybe, readable } from '../lenient'
+import { figure, maybe, readable, text } from '../lenient'
 import { defineOperation } from '../operation'
 import { send } from '../request'
-import { figure, text } from './wire'
 
 const located = z.object({ device: z.string() })
 

@@ -1,14 +1,8 @@
-import * as z from 'zod/mini'
 import type { ArrayState, Disk, Spin } from '@/types/storage'
-import { maybe } from '../lenient'
 
 export const READ_ARRAY = 'ARRAY: READ_ANY'
 export const READ_ARRAY_AND_VARS = `${READ_ARRAY} or VARS: READ_ANY`
 export const UPDATE_ARRAY = 'ARRAY: UPDATE_ANY'
-
-export const text = maybe(z.string())
-export const figure = maybe(z.number().check(z.nonnegative()))
-export const flag = maybe(z.boolean())
 
 const ARRAY_STATES = new Map<string | undefined, ArrayState>([
   ['Started', 'started'],
