@@ -89,3 +89,7 @@ export const counted = (count: number, noun: string, plural = `${noun}s`): strin
 
 /** Joins the facts that are present with a middle dot. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ')
+
+/** "plex, redis and 3 more". */
+export const firstFew = (names: string[], most: number): string =>
+  names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '')

@@ -1,6 +1,6 @@
 import type { ParityCheck } from '@/types/parity'
 import type { PowerStatus, StartObstacle } from '@/types/power'
-import { counted } from './format'
+import { counted, firstFew } from './format'
 import { isCheck, JOB_NAMES } from './parityRules'
 
 const LONGEST_PASSPHRASE = 512
@@ -49,11 +49,7 @@ function workloadLine(workloads: Workloads, noun: string, fate: string): string 
   const names = (workloads ?? [])
     .filter(({ state }) => /^(running|paused|restarting)$/.test(state))
     .map(({ name }) => name)
-  const others = names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : ''
-  return (
-    names.length > 0 &&
-    `${counted(names.length, noun)} will ${fate}: ${names.slice(0, NAMES_SHOWN).join(', ')}${others}.`
-  )
+  return names.length > 0 && `${counted(names.length, noun)} will ${fate}: ${firstFew(names, NAMES_SHOWN)}.`
 }
 
 /** What stopping the array would cut short, a sentence each. */

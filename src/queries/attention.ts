@@ -5,7 +5,7 @@ import { withHostDisks } from '@/lib/diskRules'
 import { useSettingsStore } from '@/stores/settingsStore'
 import { cacheOf, restoreCache } from './cache'
 import { upsQuery } from './dashboard'
-import { NOTIFICATION_COUNTS } from './notifications/counts'
+import { notificationCountsQuery } from './notifications/counts'
 import { parityHealthQuery } from './parity'
 import { useAnswering, useHasSsh, useServerId } from './server'
 import type { ServerQuery } from './serverQuery'
@@ -53,7 +53,7 @@ export function useAttention(where: keyof typeof PACE, now: number): Attention {
     containers: useServerQuery(paced(containerStatusesQuery), asked),
     vms: useServerQuery(paced(vmsQuery), asked),
     ups: useServerQuery(paced(upsQuery), asked),
-    counts: useServerQuery(paced(NOTIFICATION_COUNTS), asked),
+    counts: useServerQuery(paced(notificationCountsQuery), asked),
   }
   // Unraid raises an alert for a disk in trouble, so a new one is reason to look at the disks now.
   const alerts = views.counts.data?.unreadAlerts

@@ -6,6 +6,7 @@ import TerminalCover from '@/components/terminal/TerminalCover'
 import TerminalKeys from '@/components/terminal/TerminalKeys'
 import TerminalNotice from '@/components/terminal/TerminalNotice'
 import { useTerminal } from '@/components/terminal/useTerminal'
+import { joinFacts } from '@/lib/format'
 import type { ScreenProps } from '@/navigation/routes'
 import { useServer } from '@/queries/server'
 
@@ -15,13 +16,13 @@ export default function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
   const server = useServer()
   const { view, send, reconnect, phase, end, used, size, ctrlLatched, focused, hasSelection } = useTerminal(container)
   const open = phase === 'open'
-  const facts = [container ? 'Console' : server?.name, used && size && `${size.cols}×${size.rows}`]
+  const facts = joinFacts(container ? 'Console' : server?.name, used && size && `${size.cols}×${size.rows}`)
   const failure = phase === 'ended' && end?.cause === 'failed' ? end.failure : undefined
   return (
     <Page
       dark
       title={container?.name ?? 'Terminal'}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts}
       actions={used && <TerminalActions focused={focused} hasSelection={hasSelection} takesInput={open} send={send} />}
     >
       <SessionFrame keys={<TerminalKeys ctrlLatched={ctrlLatched} disabled={!open} send={send} />}>

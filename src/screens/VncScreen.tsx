@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Banner from '@/components/Banner'
 import IconButton from '@/components/IconButton'
+import { keepFocus } from '@/components/session/keepFocus'
 import SessionFrame from '@/components/session/SessionFrame'
 import { useEmbeddedPage } from '@/components/useEmbeddedPage'
 import DirectSheet from '@/components/vnc/DirectSheet'
@@ -45,7 +46,7 @@ export default function VncScreen({ route, navigation }: ScreenProps<'Vnc'>) {
         on={typing}
         disabled={!live}
         // Taking the focus would put the keyboard away, and the press would then bring it back.
-        onPointerDown={(event) => event.preventDefault()}
+        onPointerDown={keepFocus}
         onPress={() => setTyping(!typing)}
       />
     </>

@@ -2,7 +2,7 @@ import { createElement } from 'react'
 import { create } from 'react-test-renderer'
 import { containersQuery } from '@/queries/containers'
 import { useStatsFeed } from '@/queries/containerStats'
-import { NOTIFICATION_COUNTS, useLiveNotifications } from '@/queries/notifications/counts'
+import { notificationCountsQuery, useLiveNotifications } from '@/queries/notifications/counts'
 import { parityQuery } from '@/queries/parity'
 import { ServerScope } from '@/queries/server'
 import { storageQuery } from '@/queries/storage'
@@ -15,7 +15,7 @@ export const SCREENS = {
   vms: vmsQuery,
   storage: storageQuery,
   parity: parityQuery,
-  notifications: NOTIFICATION_COUNTS,
+  notifications: notificationCountsQuery,
 }
 
 /** The hooks that the screens use, with nothing drawn. `shown` is what a screen would show now. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import Banner from '@/components/Banner'
 import Bar from '@/components/Bar'
 import Text from '@/components/Text'
-import { percentOf } from '@/lib/format'
+import { firstFew, percentOf } from '@/lib/format'
 import { useServerId } from '@/queries/server'
 import { cancelBatch, dismissBatch, type Batch } from '@/stores/containerBatchStore'
 
@@ -17,8 +17,7 @@ const WORDS = {
 function reasonsOf(failures: Batch['failures']): string[] {
   return [...new Set(failures.map(({ message }) => message))].map((reason) => {
     const names = failures.filter(({ message }) => message === reason).map(({ name }) => name)
-    const unnamed = names.splice(NAMES_PER_REASON).length
-    return `${names.join(', ')}${unnamed ? ` and ${unnamed} more` : ''}: ${reason}`
+    return `${firstFew(names, NAMES_PER_REASON)}: ${reason}`
   })
 }
 

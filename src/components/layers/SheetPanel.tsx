@@ -1,15 +1,7 @@
-import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react'
-import {
-  Animated,
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { createContext, use, useState, type ReactNode } from 'react'
+import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAndroidBack } from '@/components/useAndroidBack'
 import { useGlide } from '@/components/useGlide'
 import { useTheme } from '@/components/useTheme'
 import { FIXED, MAX_WIDTH, RADIUS, SPACE } from '@/lib/theme'
@@ -38,15 +30,7 @@ export default function SheetPanel({ role, label, onClose, guarded, children }: 
   const risen = useGlide(leaving ? 0 : 1, 0, () => (leaving ? removeLayer(id) : setHasRisen(true)))
   const translateY = risen.interpolate({ inputRange: [0, 1], outputRange: [height, 0] })
 
-  const goBack = useEffectEvent(() => {
-    onClose()
-    return true
-  })
-  useEffect(() => {
-    if (!onTop || Platform.OS !== 'android') return
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => goBack())
-    return () => listener.remove()
-  }, [onTop])
+  useAndroidBack(onClose, onTop)
 
   return (
     <View aria-hidden={!onTop} style={[StyleSheet.absoluteFill, styles.layer, leaving && styles.leaving]}>

@@ -1,24 +1,15 @@
 import { useEffect, useState } from 'react'
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native'
+import { BackHandler, Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native'
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
+import { useAndroidBack } from '@/components/useAndroidBack'
 import { usePagePadding } from '@/components/usePagePadding'
 import { useTheme } from '@/components/useTheme'
 import { deleteLocalData } from '@/stores/deleteLocalData'
 import { unlock, useLockStore } from '@/stores/lockStore'
 import { useSessionStore } from '@/stores/sessionStore'
 import type { Result } from '@/types/result'
-
-/** Android's back leaves Belfry, and closes nothing behind the lock. */
-function leaveOnBack() {
-  if (Platform.OS !== 'android') return
-  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-    BackHandler.exitApp()
-    return true
-  })
-  return () => listener.remove()
-}
 
 export default function LockScreen() {
   const { page } = useTheme()
@@ -27,7 +18,8 @@ export default function LockScreen() {
   const asked = useLockStore((state) => state.asked)
   const [isStuck, setStuck] = useState(false)
   const [deletion, setDeletion] = useState<Result<void>>()
-  useEffect(() => leaveOnBack(), [])
+  // It must close nothing behind the lock.
+  useAndroidBack(() => BackHandler.exitApp())
   useEffect(() => {
     if (foreground && !asked) void unlock()
   }, [foreground, asked])

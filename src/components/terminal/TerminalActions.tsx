@@ -1,5 +1,4 @@
-import { useEffect } from 'react'
-import { Keyboard, Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Button from '@/components/Button'
 import IconButton from '@/components/IconButton'
 import Row from '@/components/Row'
@@ -8,6 +7,7 @@ import { SPACE } from '@/lib/theme'
 import { useSettingsStore } from '@/stores/settingsStore'
 import type { ToTerminal } from '@/types/terminal'
 import { keepFocus } from '../session/keepFocus'
+import { useKeyboardPutAway } from '../session/useKeyboardPutAway'
 
 interface Props {
   focused: boolean
@@ -21,12 +21,7 @@ export default function TerminalActions({ focused, hasSelection, takesInput, sen
   const fontSize = useSettingsStore((settings) => settings.terminalFontSize)
   const resizeBy = (step: number) => useSettingsStore.change({ terminalFontSize: fontSize + step })
 
-  // Android's back button puts the keyboard away, and the page would go on as if it were up.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return
-    const hiding = Keyboard.addListener('keyboardDidHide', () => send({ type: 'keyboard', shown: false }))
-    return () => hiding.remove()
-  }, [send])
+  useKeyboardPutAway(() => send({ type: 'keyboard', shown: false }))
 
   if (hasSelection) {
     return (

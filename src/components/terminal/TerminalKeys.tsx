@@ -1,9 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { getStringAsync } from 'expo-clipboard'
 import KeyCap from '@/components/session/KeyCap'
+import { pasteText } from '@/components/session/pasteText'
 import type { IconName } from '@/icons'
-import { attempt } from '@/lib/failure'
-import { showToast } from '@/stores/toastStore'
 import type { TerminalKey, ToTerminal } from '@/types/terminal'
 
 type Cap = TerminalKey | 'Paste'
@@ -34,12 +32,7 @@ interface Props {
 
 export default function TerminalKeys({ ctrlLatched, disabled, send }: Props) {
   const rows = useWindowDimensions().width < ONE_ROW_WIDTH ? TWO_ROWS : ONE_ROW
-  const paste = async () => {
-    const clipboard = await attempt(getStringAsync)
-    if (!clipboard.ok) showToast('Belfry is not allowed to read the clipboard.', true)
-    else if (clipboard.value) send({ type: 'paste', text: clipboard.value })
-    else showToast('There is no text to paste.')
-  }
+  const paste = () => pasteText((text) => send({ type: 'paste', text }))
   return rows.map((row) => (
     <View key={row[0]} style={styles.row}>
       {row.map((key) => (

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react'
-import { Keyboard, Platform, StyleSheet, TextInput } from 'react-native'
+import { useRef, useState } from 'react'
+import { Platform, StyleSheet, TextInput } from 'react-native'
+import { useKeyboardPutAway } from '@/components/session/useKeyboardPutAway'
 import type { GuestKeyboard } from '@/lib/vnc/keyboard'
 import { KEY } from '@/lib/vnc/keys'
 import { FIELD_PADDING } from '@/lib/textEdit'
@@ -15,11 +16,7 @@ interface Props {
 export default function SoftKeyboard({ keyboard, onHide }: Props) {
   const text = useRef(FIELD_PADDING)
   const [placed, setPlaced] = useState(false)
-  useEffect(() => {
-    // Android's back button hides the keyboard and leaves the field focused.
-    const listener = Keyboard.addListener('keyboardDidHide', () => Platform.OS === 'android' && onHide())
-    return () => listener.remove()
-  }, [onHide])
+  useKeyboardPutAway(onHide)
   return (
     <TextInput
       aria-label="Type into the VM"

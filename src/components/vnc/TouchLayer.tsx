@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
+import { keepFocus } from '@/components/session/keepFocus'
 import { services } from '@/lib/services'
 import { TOUCH_SLOP, type Touchpad } from '@/lib/vnc/touchpad'
 
@@ -66,8 +67,7 @@ export default function TouchLayer({ touchpad }: Props) {
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}
-          // The focus, and the keyboard with it, stays where it is.
-          onPointerDown={(event) => event.preventDefault()}
+          onPointerDown={keepFocus}
           onLayout={({ nativeEvent }) => touchpad.setArea(nativeEvent.layout)}
           style={StyleSheet.absoluteFill}
         />

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { getStringAsync } from 'expo-clipboard'
 import KeyCap from '@/components/session/KeyCap'
+import { pasteText } from '@/components/session/pasteText'
 import type { IconName } from '@/icons'
-import { attempt } from '@/lib/failure'
 import type { GuestKeyboard, KeyboardState } from '@/lib/vnc/keyboard'
 import { KEY, type Chord } from '@/lib/vnc/keys'
-import { toastFailure } from '@/stores/toastStore'
 
 interface Key {
   label: string
@@ -57,10 +55,7 @@ interface Props extends KeyboardState {
 }
 
 export default function VncKeys({ keyboard, latched, pasting, disabled, oneRow }: Props) {
-  async function typeClipboard() {
-    const text = toastFailure(await attempt(() => getStringAsync()))
-    if (text.ok) keyboard.paste(text.value)
-  }
+  const typeClipboard = () => pasteText((text) => keyboard.paste(text))
   const cap = ({ chord, ...key }: Key) => (
     <KeyCap key={key.label} {...key} disabled={disabled} onPress={() => keyboard.press(chord)} />
   )

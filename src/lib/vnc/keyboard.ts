@@ -60,7 +60,6 @@ export class GuestKeyboard {
   /** All of the text or none of it: half a command or password is worse than none. */
   paste(text: string): void {
     const { refuse } = this.options
-    if (!text) return refuse('There is no text on the clipboard.')
     if (text.length > MAX_PASTE_LENGTH) {
       return refuse(`Nothing was typed. The clipboard holds more than ${counted(MAX_PASTE_LENGTH, 'character')}.`)
     }

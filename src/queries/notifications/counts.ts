@@ -11,14 +11,14 @@ const BURST_MS = 250
 
 export const NOTIFICATIONS_KEY = ['notifications']
 
-export const NOTIFICATION_COUNTS: ServerQuery<NotificationCounts> = {
+export const notificationCountsQuery: ServerQuery<NotificationCounts> = {
   key: [...NOTIFICATIONS_KEY, 'counts'],
   read: readNotificationCounts,
   poll: 30_000,
   persist: true,
 }
 
-export const useUnreadCount = (): number | undefined => useServerQuery(NOTIFICATION_COUNTS).data?.unread
+export const useUnreadCount = (): number | undefined => useServerQuery(notificationCountsQuery).data?.unread
 
 /** Refreshes the counts and the lists whenever the server pushes a new notice. */
 export function useLiveNotifications(): void {

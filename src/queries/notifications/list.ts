@@ -6,7 +6,7 @@ import { useServerQuery, type QueryView } from '@/queries/useServerQuery'
 import { callServer } from '@/stores/connectionStore'
 import type { NotificationBox, NotificationList } from '@/types/notification'
 import type { Failure } from '@/types/result'
-import { NOTIFICATION_COUNTS, NOTIFICATIONS_KEY } from './counts'
+import { notificationCountsQuery, NOTIFICATIONS_KEY } from './counts'
 
 const FIRST_PAGE = 50
 const LATER_PAGE = 200
@@ -64,7 +64,7 @@ export function useNotificationList(box: NotificationBox): PagedList {
   useEffect(() => () => client.removeQueries({ queryKey: scrolledKey(box) }), [client, box])
 
   // A list makes the server look at every file, and the counts cost it nothing: so they are what is polled often.
-  const counts = useServerQuery({ ...NOTIFICATION_COUNTS, poll: true }).data
+  const counts = useServerQuery({ ...notificationCountsQuery, poll: true }).data
   const countsBefore = useRef(counts)
   useEffect(() => {
     if (countsBefore.current !== counts)
