@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
+import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { formatTemperature } from '@/lib/format'
 import { SPACE } from '@/lib/theme'
