@@ -40,12 +40,17 @@ export function appendLog(server: Unraid, name: string, texts: string[], source:
 }
 
 /** Writes "line 1", "line 2" and so on, until the returned function is called. */
-export function floodLog(server: Unraid, name: string, linesPerSecond: number): Unsubscribe {
+export function floodLog(
+  server: Unraid,
+  name: string,
+  linesPerSecond: number,
+  textOf = (count: number) => `line ${count}`,
+): Unsubscribe {
   const startedAt = Date.now()
   let written = 0
   return server.every(FLOOD_TICK_MS, () => {
     const due = Math.floor(((Date.now() - startedAt) / 1000) * linesPerSecond)
-    const texts = Array.from({ length: due - written }, () => `line ${++written}`)
+    const texts = Array.from({ length: due - written }, () => textOf(++written))
     appendLog(server, name, texts)
   })
 }

@@ -10,6 +10,7 @@ const CURSOR = -239
 /** QEMU cuts a Tight update into rectangles of no more than this many pixels. */
 const RECTANGLE_PIXELS = 65_536
 const RESET_FIRST_STREAM = 1
+const GRAIN_BITS = 0b111
 
 /** A desktop with a window of "text" and a task bar, as red, green and blue bytes. Each `frame` shifts all of it. */
 function drawDesktop({ width, height }: Size, frame: number): Buffer {
@@ -56,8 +57,9 @@ function arrowCursor(): Buffer {
 }
 
 /** One FramebufferUpdate that redraws the whole screen, in the Tight encoding that QEMU and noVNC agree on. */
-export function fullUpdate(size: Size, frame: number): Buffer {
+export function fullUpdate(size: Size, frame: number, grain?: Buffer): Buffer {
   const pixels = drawDesktop(size, frame)
+  grain?.forEach((noise, at) => (pixels[at]! ^= noise & GRAIN_BITS))
   const rows = Math.floor(RECTANGLE_PIXELS / size.width)
   const rectangles = frame === 0 ? [arrowCursor()] : []
   for (let y = 0; y < size.height; y += rows) {

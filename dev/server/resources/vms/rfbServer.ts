@@ -9,7 +9,7 @@ const DESKTOP_SIZE = -223
 /** 32 bits a pixel, 24 of them colour, little-endian. */
 const PIXEL_FORMAT = [32, 24, 0, 1, 0, 255, 0, 255, 0, 255, 16, 8, 0, 0, 0, 0]
 const REFUSAL = 'Authentication failed\0'
-const STREAM_FRAMES = 8
+const STREAM_FRAMES = 4
 
 /** By type, with the length of the fixed part that follows it. */
 const CLIENT_MESSAGES: Record<number, { name: string; length: number }> = {
@@ -75,9 +75,10 @@ export class RfbServer {
     this.update()
   }
 
-  /** While on, every request is answered at once with a whole new screen. */
-  stream(on: boolean): void {
+  /** While on, every request is answered at once with a whole new screen. `grain` makes it as hard to pack as a video. */
+  stream(on: boolean, grain?: Buffer): void {
     this.streaming = on
+    this.frames = on ? Array.from({ length: STREAM_FRAMES }, (_, frame) => fullUpdate(this.size, frame, grain)) : []
     this.update()
   }
 
