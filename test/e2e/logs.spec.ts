@@ -178,3 +178,14 @@ test('at 2,000 lines a second it keeps up, draws a screenful, and states its lim
   await log.tap('Back')
   await expect.poll(() => server.sessions.some(({ open, command }) => open && command.includes('logs'))).toBe(false)
 })
+
+test('a flood of lines of uneven height leaves autoscroll on', async ({ docker, log, server }) => {
+  await log.open({ ssh: true })
+  await expect(log.status).toContainText('Streaming')
+  const stopFlood = floodLog(server, NAME, 2000, (count) => `${'word '.repeat(server.random.int(1, 30))}${count}`)
+  await expect(log.status).toContainText('Only the newest 10,000 lines are kept')
+  await server.wait(3000)
+  stopFlood()
+  await expect(log.line(docker.fake(NAME).log.at(-1).text)).toBeInViewport()
+  await expect(log.autoscroll).toBeChecked()
+})

@@ -30,8 +30,9 @@ export function useAutoscroll(log: LogStore) {
         const before = lastScroll.current
         const now = { offset: nativeEvent.contentOffset.y, height: nativeEvent.contentSize.height }
         lastScroll.current = now
-        // A wheel, a keyboard or a screen reader scrolls with no drag. So does the list, when its height changes.
-        const wentUp = now.offset < before.offset + Math.min(0, now.height - before.height)
+        // A wheel, a keyboard or a screen reader scrolls with no drag. So does the list whenever it guesses its height
+        // anew, and by any amount: it may have shrunk and grown again since the last event.
+        const wentUp = now.offset < before.offset && now.height === before.height
         if (wentUp && !isAtEnd(nativeEvent)) turn('on', 'away')
         if (now.offset > before.offset && isAtEnd(nativeEvent)) turn('away', 'on')
       },
