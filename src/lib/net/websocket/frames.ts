@@ -66,7 +66,7 @@ export class FrameReader {
       this.frame = undefined
       if (!final) continue
       if (opcode === OPCODE.text) this.text = undefined
-      this.onMessage({ opcode, payload: Buffer.concat(parts) })
+      this.onMessage({ opcode, payload: parts.length === 1 && parts[0] ? parts[0] : Buffer.concat(parts) })
     }
   }
 

@@ -14,9 +14,11 @@ interface Target {
   headers: Record<string, string>
 }
 
+const utf8 = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true })
+
 function decodeText(payload: Uint8Array): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(payload)
+    return utf8.decode(payload)
   } catch {
     throw new FrameError('A message is not UTF-8.', CLOSE_CODE.badText)
   }
