@@ -7,7 +7,7 @@ import { Input } from './input'
 import { createScreen, HIDE_CURSOR, startAfresh } from './screen'
 
 /** xterm.js draws, and hears keys, only between the pieces that it is given. */
-const PIECE_BYTES = 32 * 1024
+const PIECE_BYTES = 64 * 1024
 
 const root = document.getElementById('root') ?? document.body
 const terminal = await createScreen(root)

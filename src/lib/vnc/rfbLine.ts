@@ -2,9 +2,9 @@ import { REQUEST_TIMEOUT_MS } from '@/lib/deadline'
 import type { ByteStream } from '@/types/net'
 import type { ToVncPage, VncEvent } from '@/types/vnc'
 
-/** The page works on one message while the next is on its way. What arrives meanwhile is joined into larger ones. */
-const MESSAGES_IN_FLIGHT = 2
-const MESSAGE_BYTES = 256 * 1024
+/** The page works on one message while the next are on their way. Small ones keep both sides busy at once. */
+const MESSAGES_IN_FLIGHT = 8
+const MESSAGE_BYTES = 64 * 1024
 /** A server sends one update for each request, so at most one screen can wait: 32 MiB for 4K, uncompressed. */
 const MAX_BACKLOG_BYTES = 40 * 1024 * 1024
 
