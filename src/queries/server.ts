@@ -1,7 +1,6 @@
 import { createContext, use } from 'react'
 import { featuresOf, type Features } from '@/lib/features'
 import { connections, connectionStateOf, useConnectionStore } from '@/stores/connectionStore'
-import { NO_METRICS, useLiveStore, type LiveMetrics } from '@/stores/liveStore'
 import { findServer, useServersStore } from '@/stores/serversStore'
 import type { ConnectionState, ServerLink } from '@/types/link'
 import type { SavedServer } from '@/types/server'
@@ -36,8 +35,3 @@ export const useFeatures = (): Features | undefined =>
 
 /** For hooks that follow a stream. Reads go through `useServerQuery`, and changes through `runAction`. */
 export const useLink = (): ServerLink | undefined => connections.get(useServerId())
-
-export function useLiveMetrics<T>(select: (metrics: LiveMetrics) => T): T {
-  const serverId = useServerId()
-  return useLiveStore((all) => select(all[serverId] ?? NO_METRICS))
-}

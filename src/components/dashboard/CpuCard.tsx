@@ -6,7 +6,8 @@ import Row from '@/components/Row'
 import SectionCard from '@/components/SectionCard'
 import Text from '@/components/Text'
 import { formatPercent, joinFacts } from '@/lib/format'
-import { useAnswering, useLiveMetrics } from '@/queries/server'
+import { useAnswering } from '@/queries/server'
+import { useLiveMetrics } from '@/queries/useLiveMetrics'
 import { useOnShow } from '@/queries/useServerQuery'
 import { NO_METRICS } from '@/stores/liveStore'
 
@@ -26,7 +27,7 @@ function describe(samples: number[]) {
 function History() {
   const [width, setWidth] = useState(0)
   const answering = useAnswering()
-  // Behind another screen it draws nothing, and so follows no sample.
+  // Behind another screen the line is taken away, so that it does not slide over all that it missed.
   const onShow = useOnShow()
   const samples = useLiveMetrics((metrics) => (onShow ? metrics : NO_METRICS).cpuHistory)
   const count = useLiveMetrics((metrics) => (onShow ? metrics : NO_METRICS).count)
