@@ -6,9 +6,6 @@ import { readGestures } from './gestures'
 import { Input } from './input'
 import { createScreen, HIDE_CURSOR, startAfresh } from './screen'
 
-/** xterm.js draws, and hears keys, only between the pieces that it is given. */
-const PIECE_BYTES = 64 * 1024
-
 const root = document.getElementById('root') ?? document.body
 const terminal = await createScreen(root)
 const fitter = new FitAddon()
@@ -33,13 +30,6 @@ function setFontSize(fontSize: number): void {
   fit()
 }
 
-function draw(data: string, done: () => void): void {
-  const bytes = fromBase64(data)
-  for (let end = PIECE_BYTES; end - PIECE_BYTES < bytes.length; end += PIECE_BYTES) {
-    terminal.write(bytes.subarray(end - PIECE_BYTES, end), end < bytes.length ? undefined : done)
-  }
-}
-
 function receive(message: ToTerminal): void {
   switch (message.type) {
     case 'fit':
@@ -49,10 +39,10 @@ function receive(message: ToTerminal): void {
       startAfresh(terminal)
       return terminal.focus()
     case 'output':
-      return draw(message.data, () => send({ type: 'drawn' }))
+      return terminal.write(fromBase64(message.data), () => send({ type: 'drawn' }))
     case 'restore':
       input.replaying = true
-      return draw(message.data, () => (input.replaying = false))
+      return terminal.write(fromBase64(message.data), () => (input.replaying = false))
     case 'closed':
       terminal.write(HIDE_CURSOR)
       input.latch(false)

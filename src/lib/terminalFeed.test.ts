@@ -11,10 +11,10 @@ function setUp() {
 
 test('output goes at once while the page keeps up, and is gathered while it does not', () => {
   const { feed, add, texts, credit } = setUp()
-  for (const letter of 'abcdefghi') add(letter)
-  expect([texts(), credit.bytes]).toEqual([[...'abcdef'], 0])
+  for (const letter of 'abcdefghijk') add(letter)
+  expect([texts(), credit.bytes]).toEqual([[...'abcdefgh'], 0])
   feed.drawn()
-  expect([texts(), credit.bytes]).toEqual([[...'abcdef', 'ghi'], 1])
+  expect([texts(), credit.bytes]).toEqual([[...'abcdefgh', 'ijk'], 1])
 })
 
 test('every byte arrives once and in order, and is credited once', () => {

@@ -1,10 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '@/lib/deadline'
+import { PageFeed } from '@/lib/pageFeed'
 import type { ByteStream } from '@/types/net'
 import type { ToVncPage, VncEvent } from '@/types/vnc'
 
-/** The page works on one message while the next are on their way. Small ones keep both sides busy at once. */
-const MESSAGES_IN_FLIGHT = 8
-const MESSAGE_BYTES = 64 * 1024
 /** A server sends one update for each request, so at most one screen can wait: 32 MiB for 4K, uncompressed. */
 const MAX_BACKLOG_BYTES = 40 * 1024 * 1024
 
@@ -22,9 +20,7 @@ export function openRfbLine(
   post: (message: ToVncPage) => void,
   onEnd: (end: RfbEnd) => void,
 ): RfbLine {
-  const backlog: Uint8Array[] = []
-  let backlogBytes = 0
-  let inFlight = 0
+  const feed = new PageFeed((bytes) => phase !== 'closed' && post({ type: 'bytes', data: bytes.toString('base64') }))
   let phase: 'greeting' | 'connected' | 'closed' = 'greeting'
   let streamEnded = false
   const timer = setTimeout(() => end({ message: 'No VNC server answered on that port.' }), REQUEST_TIMEOUT_MS)
@@ -32,7 +28,6 @@ export function openRfbLine(
   function close(): void {
     if (phase === 'closed') return
     phase = 'closed'
-    backlog.length = 0
     clearTimeout(timer)
     stream.close()
     post({ type: 'close' })
@@ -44,17 +39,9 @@ export function openRfbLine(
     onEnd(how)
   }
 
-  function pump(): void {
-    while (inFlight < MESSAGES_IN_FLIGHT && backlog.length > 0) {
-      let size = 0
-      const full = backlog.findIndex((chunk) => (size += chunk.length) >= MESSAGE_BYTES)
-      const chunks = backlog.splice(0, full < 0 ? backlog.length : full + 1)
-      backlogBytes -= size
-      inFlight++
-      post({ type: 'bytes', data: Buffer.concat(chunks).toString('base64') })
-    }
+  function endIfAllRead(): void {
     // A server hangs up straight after refusing a password, so the page must first have read all that it sent.
-    if (!streamEnded || inFlight > 0) return
+    if (!streamEnded || !feed.isEmpty) return
     end(phase === 'connected' ? 'dropped' : { message: 'The connection closed before a VNC server had answered.' })
   }
 
@@ -63,8 +50,8 @@ export function openRfbLine(
       case 'bytes':
         return stream.write(Buffer.from(event.data, 'base64'))
       case 'consumed':
-        inFlight--
-        return pump()
+        feed.taken()
+        return endIfAllRead()
       case 'connected':
         if (phase === 'greeting') phase = 'connected'
         return clearTimeout(timer)
@@ -77,14 +64,12 @@ export function openRfbLine(
   }
 
   stream.onData((bytes) => {
-    backlog.push(bytes)
-    backlogBytes += bytes.length
-    if (backlogBytes <= MAX_BACKLOG_BYTES) pump()
+    if (feed.waitingBytes + bytes.length <= MAX_BACKLOG_BYTES) feed.add(bytes)
     else end({ message: 'The VM sent more than 40 MiB at once, which is more than any screen needs.' })
   })
   stream.onClose(() => {
     streamEnded = true
-    pump()
+    endIfAllRead()
   })
   return { hear, close }
 }
