@@ -1,4 +1,4 @@
-import { useEffect, type ComponentType } from 'react'
+import type { ComponentType } from 'react'
 import { AppState } from 'react-native'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -17,10 +17,6 @@ import type { Services } from '@/types/services'
 
 function App() {
   const ready = useSessionStore((state) => state.ready)
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => setForeground(state !== 'background'))
-    return () => listener.remove()
-  }, [])
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {ready && (
@@ -43,6 +39,8 @@ function App() {
 
 /** Starts reading storage and reaching the server at once, before React has drawn anything. */
 export default function createApp(services: Services): ComponentType {
+  // Not in an effect: when Android gives the running app a new window, it resumes before React has mounted there.
+  AppState.addEventListener('change', (state) => setForeground(state !== 'background'))
   void startApp(services)
   void preventAutoHideAsync()
   loadFonts()
