@@ -12,6 +12,8 @@ import { KEY_PREFIX, orStorageFailure } from '@/lib/storage/record'
 /** Raise it when the shape of anything cached changes. An older cache is dropped, and read from the server again. */
 const CACHE_FORMAT = '1'
 const WRITE_EVERY_MS = 2000
+/** Android writes a larger row, but cannot read it back. */
+const MAX_SAVED_BYTES = 2_000_000
 
 interface Cache {
   client: QueryClient
@@ -24,13 +26,20 @@ const keyOf = (serverId: string) => `${KEY_PREFIX}cache.${serverId}`
 
 const isKept = (query: Query) => query.meta?.persist === true && query.state.data !== undefined
 
-/** A list is kept even if its last refresh failed. That failure is not. */
+const byteCount = (text: string) => new TextEncoder().encode(text).length
+const sizeOf = (query: object) => byteCount(JSON.stringify(query))
+
+/** A list is kept even if its last refresh failed. That failure is not. If all do not fit, the largest go. */
 function serialize(saved: PersistedClient): string {
   const queries = saved.clientState.queries.map((query) => ({
     ...query,
     state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
   }))
-  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } })
+  const write = (kept: typeof queries): string => {
+    const text = JSON.stringify({ ...saved, clientState: { mutations: [], queries: kept } })
+    return byteCount(text) <= MAX_SAVED_BYTES ? text : write(kept.sort((a, b) => sizeOf(b) - sizeOf(a)).slice(1))
+  }
+  return write(queries)
 }
 
 function open(serverId: string): Cache {
