@@ -7,6 +7,7 @@ const JAVA = 'android/src/main/java/com/asterinet/react/tcpsocket'
 
 test.each([
   ['gives a fingerprint on iOS', 'ios/TcpSocketClient.m', /CC_SHA256\(der\.bytes[^]*certInfo\[@"fingerprint256"\] =/],
+  ['keeps its sockets on one thread on iOS', 'ios/TcpSockets.m', /methodQueue \{\s*return dispatch_get_main_queue/],
   ['names the host on iOS', 'ios/TcpSocketClient.m', /_checkValidity = false;[^}]*kCFStreamSSLPeerName/],
   [
     'reads an ECDSA certificate on Android',
