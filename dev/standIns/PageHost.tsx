@@ -7,7 +7,11 @@ const FRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 }
 /** An iframe in place of the phone's web view. The page and its messages are the same. */
 export default function PageHost({ html, label, onMessage, ref }: PageHostProps) {
   const frame = useRef<HTMLIFrameElement>(null)
-  useImperativeHandle(ref, () => ({ post: (text) => frame.current?.contentWindow?.postMessage(text, '*') }), [])
+  useImperativeHandle(
+    ref,
+    () => ({ post: (text) => frame.current?.contentWindow?.postMessage(text, '*'), raiseKeyboard: () => undefined }),
+    [],
+  )
   useEffect(() => {
     const receive = (event: MessageEvent) => event.source === frame.current?.contentWindow && onMessage(event.data)
     window.addEventListener('message', receive)

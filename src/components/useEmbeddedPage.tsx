@@ -4,11 +4,13 @@ import { services } from '@/lib/services'
 import type { Result } from '@/types/result'
 import type { PageHandle } from '@/types/services'
 
-interface Options<FromPage> {
+interface Options<ToPage, FromPage> {
   /** A function of the module, not of the render: `() => import('@/generated/terminal.json')`. */
   load(): Promise<{ html: string }>
   label: string
   onMessage(message: FromPage): void
+  /** Also of the module: tells the messages that make the page focus a field. */
+  wantsKeyboard?(message: ToPage): boolean
 }
 
 interface EmbeddedPage<ToPage> {
@@ -21,7 +23,12 @@ interface EmbeddedPage<ToPage> {
  * The app's end of the line to a page of embed/. The page speaks first: what is sent before that is lost. If the
  * system kills the page, it is loaded anew, empty, and speaks first again.
  */
-export function useEmbeddedPage<ToPage, FromPage>({ load, label, onMessage }: Options<FromPage>): EmbeddedPage<ToPage> {
+export function useEmbeddedPage<ToPage, FromPage>({
+  load,
+  label,
+  onMessage,
+  wantsKeyboard,
+}: Options<ToPage, FromPage>): EmbeddedPage<ToPage> {
   const { PageHost } = services()
   const page = useRef<PageHandle>(null)
   const [loaded, setLoaded] = useState<Result<{ html: string }>>()
@@ -31,6 +38,12 @@ export function useEmbeddedPage<ToPage, FromPage>({ load, label, onMessage }: Op
     view: loaded && (
       <PageHost ref={page} html={unwrap(loaded).html} label={label} onMessage={(text) => onMessage(JSON.parse(text))} />
     ),
-    send: useCallback((message) => page.current?.post(JSON.stringify(message)), []),
+    send: useCallback(
+      (message) => {
+        page.current?.post(JSON.stringify(message))
+        if (wantsKeyboard?.(message)) page.current?.raiseKeyboard()
+      },
+      [wantsKeyboard],
+    ),
   }
 }

@@ -1,5 +1,5 @@
 import { createRef } from 'react'
-import { Linking, NativeModules } from 'react-native'
+import { Linking, NativeModules, Platform, TextInput } from 'react-native'
 import { act, render, screen } from '@testing-library/react-native'
 
 const decide = jest.fn()
@@ -8,9 +8,11 @@ const { default: PageHost } = jest.requireActual('./PageHost')
 
 const nativeView = () => screen.UNSAFE_getByType('RNCWebView')
 
+const page = createRef()
+
 function show() {
   const onMessage = jest.fn()
-  render(<PageHost ref={createRef()} html="<p>A page</p>" label="Terminal" onMessage={onMessage} />)
+  render(<PageHost ref={page} html="<p>A page</p>" label="Terminal" onMessage={onMessage} />)
   return onMessage
 }
 
@@ -39,4 +41,10 @@ test('a view whose process was killed is replaced by a new one with the same pag
   act(() => (process.env.EXPO_OS === 'ios' ? onContentProcessDidTerminate : onRenderProcessGone)({ nativeEvent: {} }))
   expect(nativeView() === killed).toBe(false)
   expect(nativeView().props.newSource.html).toBe('<p>A page</p>')
+})
+
+test('only Android raises the keyboard through a native field', () => {
+  show()
+  page.current.raiseKeyboard()
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0)
 })

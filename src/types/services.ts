@@ -28,6 +28,8 @@ export interface NetworkMonitor {
 
 export interface PageHandle {
   post(text: string): void
+  /** For a field that the page has just been told to focus. */
+  raiseKeyboard(): void
 }
 
 /** Shows a bundled page (embed/) that can neither navigate nor reach the network. */

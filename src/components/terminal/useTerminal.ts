@@ -10,6 +10,8 @@ import { TerminalSession } from '@/stores/terminalSession'
 import type { ConsoleTarget, FromTerminal, ToTerminal } from '@/types/terminal'
 
 const load = () => import('@/generated/terminal.json')
+const wantsKeyboard = (message: ToTerminal) =>
+  message.type === 'opened' || (message.type === 'keyboard' && message.shown)
 
 /** A terminal's page and its session, for as long as the screen is there. */
 export function useTerminal(container: ConsoleTarget | undefined) {
@@ -23,6 +25,7 @@ export function useTerminal(container: ConsoleTarget | undefined) {
 
   const { view, send } = useEmbeddedPage<ToTerminal, FromTerminal>({
     load,
+    wantsKeyboard,
     label: 'Terminal',
     onMessage(message) {
       if (message.type === 'ready') {
