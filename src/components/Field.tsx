@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import IconButton from './IconButton'
 import InputBox, { type InputBoxProps } from './InputBox'
 import Text from './Text'
+import { useSpoken } from './useSpoken'
 
 interface Props extends InputBoxProps {
   label: string
@@ -15,6 +16,7 @@ interface Props extends InputBoxProps {
 
 export default function Field({ label, hint, error, secret, style, ...input }: Props) {
   const [shown, setShown] = useState(false)
+  useSpoken(error && `${label}: ${error}`)
   const reveal = (
     <IconButton
       icon={shown ? 'eyeOff' : 'eye'}

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { TARGET } from '@/lib/theme'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -9,7 +9,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export default function Touchable({ role = 'button', disabled, style, ...rest }: TouchableProps) {
   return (
     <Pressable
-      role={role}
+      // iOS has no such role, and VoiceOver would read a tab as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}

@@ -18,8 +18,8 @@ export default function LockScreen() {
   const asked = useLockStore((state) => state.asked)
   const [isStuck, setStuck] = useState(false)
   const [deletion, setDeletion] = useState<Result<void>>()
-  // It must close nothing behind the lock.
-  useAndroidBack(() => BackHandler.exitApp())
+  // It must close nothing behind the lock. Listening once the prompt has gone puts it ahead of the navigator at launch.
+  useAndroidBack(() => BackHandler.exitApp(), asked)
   useEffect(() => {
     if (foreground && !asked) void unlock()
   }, [foreground, asked])

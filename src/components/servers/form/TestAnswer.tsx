@@ -3,6 +3,7 @@ import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
+import { useSpoken } from '@/components/useSpoken'
 import { authority } from '@/lib/address'
 import { SPACE } from '@/lib/theme'
 import type { Report } from '@/stores/serverDraft'
@@ -19,6 +20,7 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 }
 
 export default function TestAnswer({ reports, named, onOffer, onLayout }: Props) {
+  useSpoken(reports.flatMap(({ findings }) => findings.map(({ title }) => title)).join('. '))
   return (
     <View onLayout={onLayout} style={styles.list}>
       {reports.map(({ place, address, findings }) => (
