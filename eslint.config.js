@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat')
 const globals = require('globals')
+const phoneRules = require('./test/phone/lintRules')
 
 // Top to bottom: a layer may import only those after it.
 const LAYERS = [
@@ -41,7 +42,12 @@ module.exports = [
   {
     files: ['src/**'],
     ignores: TESTS,
-    rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-console': 'error', 'no-empty': 'error' },
+    rules: {
+      ...phoneRules,
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-console': 'error',
+      'no-empty': 'error',
+    },
   },
   {
     files: ['src/lib/**', 'src/types/**'],

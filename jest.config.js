@@ -6,9 +6,19 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: '<rootDir>/test/phone/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transform: { '\\.svg$': '<rootDir>/test/support/svgTransform.js' },
+  transform: {
+    '\\.svg$': '<rootDir>/test/support/svgTransform.js',
+    '^(?!.*node_modules).+\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['./test/phone/metroImport.js'] },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|nitro-core|standard-navigation).+js$',
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  ],
   moduleNameMapper: alias,
 })
 
