@@ -83,9 +83,9 @@ export function formatAge(instant: Instant, now: number): string {
   return minutes < 7 * 24 * 60 ? `${Math.floor(minutes / (24 * 60))} d ago` : formatDate(instant)
 }
 
-/** "1 error", "2 errors". */
+/** "1 error", "2,000 errors". Intl is slow to start, so a small count goes without it. */
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? noun : plural}`
+  `${count < 1000 ? count : count.toLocaleString('en')} ${count === 1 ? noun : plural}`
 
 /** Joins the facts that are present with a middle dot. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ')
