@@ -3,13 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { deferred } from '@/components/deferred'
 import ErrorBoundary from '@/components/ErrorBoundary'
 import Page from '@/components/Page'
-import ServersScreen from '@/screens/ServersScreen'
 import ActiveServer from './ActiveServer'
 import type { StackParams } from './routes'
 import Tabs from './Tabs'
 
 const Stack = createNativeStackNavigator<StackParams>()
 
+const Servers = deferred(() => import('@/screens/ServersScreen'))
 const Settings = deferred(() => import('@/screens/SettingsScreen'))
 const Licences = deferred(() => import('@/screens/LicencesScreen'))
 const ContainerLogs = deferred(() => import('@/screens/ContainerLogsScreen'))
@@ -31,7 +31,7 @@ const guarded = ({ children }: { children: ReactNode }) => (
 export default function Screens() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
-      <Stack.Screen name="Servers" component={ServersScreen} />
+      <Stack.Screen name="Servers" component={Servers} />
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Licences" component={Licences} />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import NeedsAttention from '@/components/attention/NeedsAttention'
 import CpuCard from '@/components/dashboard/CpuCard'
@@ -11,17 +12,23 @@ import { SPACE } from '@/lib/theme'
 
 /** Each part reads its own data, so that a sample or a failure touches no other. */
 export default function DashboardScreen() {
+  // The gauges come first. The rest follows in a pass that gives way to replies and touches.
+  const hasDetails = useDeferredValue(true, false)
   return (
     <ScreenScroll>
       <NeedsAttention />
       <Gauges />
-      <CpuCard />
-      <View style={styles.strips}>
-        <NetworkStrip />
-        <SystemStrips />
-      </View>
-      <SensorsCard />
-      <UpsCard />
+      {hasDetails && (
+        <>
+          <CpuCard />
+          <View style={styles.strips}>
+            <NetworkStrip />
+            <SystemStrips />
+          </View>
+          <SensorsCard />
+          <UpsCard />
+        </>
+      )}
     </ScreenScroll>
   )
 }

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/Button'
-import { deferred } from '@/components/deferred'
 import EmptyState from '@/components/EmptyState'
 import StorageProblems from '@/components/header/StorageProblems'
 import IconButton from '@/components/IconButton'
 import Row from '@/components/Row'
+import ServerList from '@/components/servers/ServerList'
 import Text from '@/components/Text'
 import { useGutters } from '@/components/usePagePadding'
 import { SPACE } from '@/lib/theme'
@@ -13,8 +13,6 @@ import type { ScreenProps } from '@/navigation/routes'
 import { openServerForm } from '@/stores/serverFormStore'
 import { useServersStore } from '@/stores/serversStore'
 import { selectServer } from '@/stores/sessionStore'
-
-const ServerList = deferred(() => import('@/components/servers/ServerList'))
 
 export default function ServersScreen({ navigation }: ScreenProps<'Servers'>) {
   const isEmpty = useServersStore((state) => state.servers.length === 0)
