@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react'
+import { startTransition, useEffect, useState, type ComponentType } from 'react'
 import { AppState } from 'react-native'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -6,7 +6,6 @@ import AppTheme from '@/components/AppTheme'
 import ConfirmHost from '@/components/layers/ConfirmHost'
 import LayerHost from '@/components/layers/LayerHost'
 import ToastHost from '@/components/layers/ToastHost'
-import { loadFonts } from '@/components/loadFonts'
 import ServerFormHost from '@/components/servers/ServerFormHost'
 import AppLock from '@/components/settings/AppLock'
 import Navigation from '@/navigation/Navigation'
@@ -17,9 +16,12 @@ import type { Services } from '@/types/services'
 
 function App() {
   const ready = useSessionStore((state) => state.ready)
+  const [shown, setShown] = useState(false)
+  // A transition gives way to the server's replies, so the first requests go on while the first screen is built.
+  useEffect(() => startTransition(() => setShown(ready)), [ready])
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {ready && (
+      {shown && (
         <AppTheme>
           <Navigation>
             <AppLock>
@@ -43,6 +45,5 @@ export default function createApp(services: Services): ComponentType {
   AppState.addEventListener('change', (state) => setForeground(state !== 'background'))
   void startApp(services)
   void preventAutoHideAsync()
-  loadFonts()
   return App
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { formatCount } from '@/lib/format'
 import { RADIUS, tint, type Tone } from '@/lib/theme'
 import Text from './Text'
 import { useTheme } from './useTheme'
@@ -12,7 +13,7 @@ export default function CountBadge({ count, tone = 'blue' }: Props) {
   const backgroundColor = tint(useTheme(), tone)
   return (
     <Text variant="label" color={tone} style={[styles.badge, { backgroundColor }]}>
-      {count.toLocaleString('en')}
+      {formatCount(count)}
     </Text>
   )
 }

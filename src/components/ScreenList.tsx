@@ -1,4 +1,4 @@
-import type { Ref } from 'react'
+import { startTransition, useState, type Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { SPACE } from '@/lib/theme'
@@ -8,6 +8,8 @@ import { usePullToRefresh } from './usePullToRefresh'
 
 // Otherwise a row that arrives at the top, or is sorted there, lands out of sight.
 const STAY_AT_OFFSET = { disabled: true }
+// About a screen of rows. Each batch costs a layout of the whole list.
+const FIRST_BATCH = { initialDrawBatchSize: 8 }
 
 interface Props<T> extends FlashListProps<T> {
   ref?: Ref<FlashListRef<T>>
@@ -16,9 +18,11 @@ interface Props<T> extends FlashListProps<T> {
 const Gap = () => <View style={styles.gap} />
 
 /** What ScreenScroll is, for a list that may be long. */
-export default function ScreenList<T>(list: Props<T>) {
+export default function ScreenList<T>({ drawDistance = 250, onLoad, ...list }: Props<T>) {
   const padding = usePagePadding()
   const refreshControl = usePullToRefresh()
+  // The rows in view come first. Those beyond them follow in a pass that gives way to touches.
+  const [loaded, setLoaded] = useState(false)
   return (
     <Greyed>
       <FlashList
@@ -29,6 +33,14 @@ export default function ScreenList<T>(list: Props<T>) {
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         ItemSeparatorComponent={Gap}
         contentContainerStyle={padding}
+        overrideProps={FIRST_BATCH}
+        drawDistance={loaded ? drawDistance : 0}
+        onLoad={(info) =>
+          startTransition(() => {
+            setLoaded(true)
+            onLoad?.(info)
+          })
+        }
         {...list}
       />
     </Greyed>

@@ -83,9 +83,12 @@ export function formatAge(instant: Instant, now: number): string {
   return minutes < 7 * 24 * 60 ? `${Math.floor(minutes / (24 * 60))} d ago` : formatDate(instant)
 }
 
-/** "1 error", "2,000 errors". Intl is slow to start, so a small count goes without it. */
+/** "12,345". Intl is slow to start, so a small count goes without it. */
+export const formatCount = (count: number): string => (count < 1000 ? `${count}` : count.toLocaleString('en'))
+
+/** "1 error", "2 errors". */
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
-  `${count < 1000 ? count : count.toLocaleString('en')} ${count === 1 ? noun : plural}`
+  `${formatCount(count)} ${count === 1 ? noun : plural}`
 
 /** Joins the facts that are present with a middle dot. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ')

@@ -49,7 +49,9 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
   const byLoad = choices.sort !== 'name'
   const favourites = useFavouritesStore((all) => all[serverId])
   const ranking = useRanking(byLoad)
-  useStatsFeed(containers.some(isUp))
+  // A long list's first stats are hundreds of frames, which must not hold up its rows.
+  const [loaded, setLoaded] = useState(false)
+  useStatsFeed(loaded && containers.some(isUp))
 
   const items = useMemo(
     () => arrangeContainers(containers, choices, { favourites, updates, ranking }),
@@ -104,6 +106,7 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
       getItemType={typeOf}
       renderItem={renderItem}
       drawDistance={DRAWN_AHEAD}
+      onLoad={() => setLoaded(true)}
       ListHeaderComponent={header || null}
       ListEmptyComponent={empty}
     />

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useRef } from 'react'
+import { memo, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Chip from '@/components/Chip'
@@ -36,8 +36,6 @@ interface Props {
 export default memo(function ContainerRow({ container, hasUpdate, rank, onOpen }: Props) {
   const { id, name, image, state, health } = container
   const look = health === 'unhealthy' ? HEALTH_LOOK[health] : STATE_LOOK[state]
-  // The buttons are half of a new row's cost, so they follow its words in a pass that does not block.
-  const hasButtons = useDeferredValue(true, false)
   const movedAt = useRef(0)
   useEffect(() => {
     if (rank !== undefined) movedAt.current = Date.now()
@@ -75,7 +73,7 @@ export default memo(function ContainerRow({ container, hasUpdate, rank, onOpen }
         <Text variant="hint" color="supporting" style={styles.load}>
           {isUp(container) ? <Load id={id} /> : lastExit(container)}
         </Text>
-        {hasButtons && <ContainerActions container={container} isMeant={isMeant} />}
+        <ContainerActions container={container} isMeant={isMeant} />
       </Row>
     </Card>
   )

@@ -5,7 +5,7 @@ import SectionHeading from '@/components/SectionHeading'
 import Sheet from '@/components/Sheet'
 import { sharesSpace, type DiskGroup } from '@/lib/diskGroups'
 import { temperatureLevel } from '@/lib/diskRules'
-import { DASH, formatSize, formatTemperature, joinFacts } from '@/lib/format'
+import { DASH, formatCount, formatSize, formatTemperature, joinFacts } from '@/lib/format'
 import { useSettingsStore } from '@/stores/settingsStore'
 import type { Disk } from '@/types/storage'
 import { fileSystemText, freeText, SPIN_WORDS, STATUS_MARKS } from './diskWords'
@@ -49,11 +49,7 @@ export default function DiskSheet({ disk, group, scannedAt, onClose }: Props) {
         )}
         {spin && <DetailRow label="Spin state" value={SPIN_WORDS[spin]} />}
         {readErrors !== undefined && (
-          <DetailRow
-            label="Read errors"
-            value={readErrors.toLocaleString('en')}
-            color={readErrors ? 'red' : undefined}
-          />
+          <DetailRow label="Read errors" value={formatCount(readErrors)} color={readErrors ? 'red' : undefined} />
         )}
       </View>
       {!healthFirst && health}

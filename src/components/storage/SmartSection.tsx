@@ -7,7 +7,7 @@ import SectionHeading from '@/components/SectionHeading'
 import NeedsSsh from '@/components/ssh/NeedsSsh'
 import Text from '@/components/Text'
 import { useNow } from '@/components/useNow'
-import { counted, formatAge, formatPercent, joinFacts } from '@/lib/format'
+import { counted, formatAge, formatCount, formatPercent, joinFacts } from '@/lib/format'
 import { smartQuery } from '@/queries/disks'
 import { useServerQuery } from '@/queries/useServerQuery'
 import type { Disk, SmartAttribute } from '@/types/storage'
@@ -24,7 +24,7 @@ interface Props {
 
 function valueText({ value, unit }: SmartAttribute): string {
   if (unit === 'percent') return formatPercent(value)
-  if (unit !== 'hours') return value.toLocaleString('en')
+  if (unit !== 'hours') return formatCount(value)
   return joinFacts(counted(value, 'hour'), value >= HOURS_A_YEAR && `${(value / HOURS_A_YEAR).toFixed(1)} years`)
 }
 

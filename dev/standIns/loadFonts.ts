@@ -8,7 +8,7 @@ import mono from '../../assets/fonts/RobotoMono-Regular.ttf'
 
 const FILES = { [FONT.regular]: regular, [FONT.semibold]: semibold, [FONT.bold]: bold, [FONT.mono]: mono }
 
-/** Nothing waits for this: a phone build has the fonts embedded. */
+/** A phone build has the fonts embedded. */
 export function loadFonts(): void {
   for (const [family, uri] of Object.entries(FILES)) {
     void attempt(() => loadAsync(family, { uri, display: FontDisplay.SWAP }))
