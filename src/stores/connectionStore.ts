@@ -29,17 +29,24 @@ export const connections = new Map<string, Connection>()
 export const connectionStateOf = (serverId: string, states = useConnectionStore.getState()): ConnectionState =>
   states[serverId] ?? NOT_CONNECTED
 
+/** Opens Edit on the active server if its key has been refused. */
+export function askForKeyIfRefused(): void {
+  const { serverId } = useActiveServerStore.getState()
+  if (serverId && connectionStateOf(serverId).failure?.kind === 'auth') openServerForm(serverId)
+}
+
 function showState(serverId: string, state: ConnectionState): void {
   const before = connectionStateOf(serverId)
   if (shallow(before, state)) return
   useConnectionStore.setState({ [serverId]: state })
   if (before.answering && !state.answering) markCached(serverId)
-  // What was read while it was down, or with other SSH access, is out of date.
-  if ((before.failure && !state.failure) || before.ssh !== state.ssh) {
+  // What was read before an outage, a long rest or an edit of the address, or with other SSH access, is out of date.
+  const startsAfresh = !state.failure && (before.failure || (before.answering && !state.answering))
+  if (startsAfresh || before.ssh !== state.ssh) {
     void cacheOf(serverId).invalidateQueries({}, { cancelRefetch: before.answering })
   }
   const isActive = useActiveServerStore.getState().serverId === serverId
-  if (isActive && state.failure?.kind === 'auth' && before.failure?.kind !== 'auth') openServerForm(serverId)
+  if (isActive && before.failure?.kind !== 'auth') askForKeyIfRefused()
 }
 
 function connect(server: SavedServer, pollSeconds: () => number): Connection {

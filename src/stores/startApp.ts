@@ -3,7 +3,7 @@ import { clearEarlierInstall } from '@/lib/storage/install'
 import { onSecretsChange } from '@/lib/storage/vault'
 import type { Unsubscribe } from '@/types/net'
 import type { Services } from '@/types/services'
-import { connections, followServers, showLastKnown } from './connectionStore'
+import { askForKeyIfRefused, connections, followServers, showLastKnown } from './connectionStore'
 import { loadSavedStores } from './loadSavedStores'
 import { keepLocked } from './lockStore'
 import { loadServers, useServersStore } from './serversStore'
@@ -35,6 +35,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
 
   const stops = [
     ...stores.map((store) => store.subscribe(reconcile)),
+    useActiveServerStore.subscribe((now, before) => now.serverId !== before.serverId && askForKeyIfRefused()),
     services.network.onChange(() => connections.forEach((connection) => connection.reconnect())),
     onSecretsChange((serverId, names) => void connections.get(serverId)?.secretsChanged(names)),
     keepLocked(),
