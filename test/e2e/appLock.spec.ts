@@ -84,7 +84,7 @@ test('starting afresh does not uncover a key that was being typed', async ({ pho
 
 test("a VM's screen is not connected behind the lock, and takes no keys there", async ({ phone, page, server }) => {
   const person = personAt(page, true)
-  const { screen, input, name } = guestNamed(server, 'Home Assistant')
+  const { screen, name } = guestNamed(server, 'Home Assistant')
   const viewer = await openViewer(page, phone, name, { ssh: true, settings: { appLock: true } })
   await viewer.connected()
   await viewer.toggle('Keyboard').tap()
@@ -104,5 +104,5 @@ test("a VM's screen is not connected behind the lock, and takes no keys there", 
   await phone.tap('Unlock')
   await expect.poll(() => screen.updatesSent).toBeGreaterThan(before)
   await viewer.button('Tab').tap()
-  await expect.poll(() => input.keys).toEqual(['Tab'])
+  await expect.poll(() => screen.input.keys).toEqual(['Tab'])
 })
