@@ -2,7 +2,7 @@
 import './runtime'
 import { DeviceEventEmitter, NativeModules, StyleSheet, View } from 'react-native'
 import { NitroModules, QuickBase64 } from './nativeCrypto'
-import { ExpoFetchModule, RNCNetInfo, TcpSockets } from './nativeNetwork'
+import { ExpoFetchModule, RNCNetInfo, TcpSockets, WebSocketModule } from './nativeNetwork'
 
 jest.unmock('react-native/Libraries/AppState/AppState')
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
@@ -44,6 +44,7 @@ const modules = {
   QuickBase64,
   RNCNetInfo,
   TcpSockets,
+  WebSocketModule,
   RNCWebViewModule: {},
   DeviceEventManager: { invokeDefaultBackPressHandler: device.leaveApp },
   AppState: {

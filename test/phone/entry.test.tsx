@@ -5,7 +5,7 @@ import { once } from 'node:events'
 import { Platform } from 'react-native'
 import { screen, within } from '@testing-library/react-native/pure'
 import { TEST_LOGIN } from '../../dev/testLogin'
-import { openSocketCount } from './nativeNetwork'
+import { openSocketCount, WebSocketModule } from './nativeNetwork'
 import { heardByPage, launch, loadEveryModule, openWindow, sayAsPage, see, tap, type, until } from './owner'
 
 const serverProcess = fork('test/phone/serve.ts', { execArgv: ['--import', 'tsx'] })
@@ -125,14 +125,26 @@ describe('with that server open', () => {
     await see('Live')
   })
 
-  test('the app lock covers a return from the background', async () => {
+  test("plain HTTP goes live over Expo's fetch and React Native's WebSocket", async () => {
+    const [{ host, ports }] = await started
+    for (const control of [/^Switch server/, 'Edit server']) await tap(control)
+    await type('Host', `http://${host}:${ports.http}`)
+    await see(/^Plain HTTP is not encrypted/)
+    await tap('Save')
+    await until(() => expect(WebSocketModule.send.mock.calls.join()).toContain('"subscribe"'))
+    await see('Live')
+  })
+
+  test("the app lock covers a new window, and Android's back then leaves the app", async () => {
     for (const control of ['More', 'Settings', 'App lock']) await tap(control)
     await until(() => screen.getByRole('switch', { name: 'App lock', checked: true }))
     device.authenticate.mockResolvedValueOnce({ success: false, error: 'user_cancel' })
     device.setAppState('background')
+    screen.unmount()
     device.setAppState('active')
-    await see('Belfry is locked')
+    openWindow()
     await until(() => expect(device.authenticate).toHaveBeenCalledTimes(2))
+    await see('Belfry is locked')
     device.pressBack()
     expect(device.leaveApp).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0)
     await tap('Unlock')

@@ -76,6 +76,25 @@ export const ExpoFetchModule = {
   },
 }
 
+// Loaded by Node itself, since it needs Node's own Buffer.
+const NodeWebSocket = process.getBuiltinModule('module').createRequire(__filename)('ws')
+const webSockets = new Map()
+
+export const WebSocketModule = {
+  ...EMITTER,
+  connect(url, protocols, { headers }, id) {
+    const emit = (event, body) => DeviceEventEmitter.emit(event, { id, ...body })
+    const socket = new NodeWebSocket(Object.assign(new URL(url), { hostname: LOOPBACK }).href, protocols, { headers })
+    socket.on('open', () => emit('websocketOpen', { protocol: socket.protocol }))
+    socket.on('message', (data) => emit('websocketMessage', { type: 'text', data: String(data) }))
+    socket.on('error', ({ message }) => emit('websocketFailed', { message }))
+    socket.on('close', (code) => emit('websocketClosed', { code, reason: '' }))
+    webSockets.set(id, socket)
+  },
+  send: jest.fn((text, id) => webSockets.get(id).send(text)),
+  close: (code, reason, id) => webSockets.get(id).close(code, reason),
+}
+
 export const RNCNetInfo = {
   ...EMITTER,
   configure() {},

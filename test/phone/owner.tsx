@@ -1,5 +1,5 @@
 // Launches the real entry, and uses it as its owner would.
-import { readdirSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 import { AppRegistry } from 'react-native'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure'
 import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy'
@@ -37,7 +37,10 @@ export function openWindow() {
 /** Otherwise Babel would compile each on its first use, and a request under way could run out of time. */
 export function loadEveryModule() {
   const files = readdirSync('src', { recursive: true }).filter((file) => /^(?!platform)[^.]+\.tsx?$/.test(file))
-  for (const file of files) jest.requireActual(`../../src/${file}`)
+  for (const file of files) {
+    const libraries = readFileSync(`src/${file}`, 'utf8').match(/(?<= from ')@?\w[^']*(?='$)/gm) ?? []
+    for (const name of [`../../src/${file}`, ...libraries]) jest.requireActual(name)
+  }
 }
 
 const trees = () => [screen.toJSON()].flat()

@@ -41,6 +41,8 @@ export default function SheetPanel({ role, label, onClose, guarded, children }: 
       />
       <KeyboardAvoidingView
         behavior="padding"
+        // The room kept for the home bar goes under the keyboard.
+        keyboardVerticalOffset={-bottom}
         style={[styles.room, { paddingTop: top + SPACE.heading, paddingLeft: left, paddingRight: right }]}
       >
         <Animated.View
