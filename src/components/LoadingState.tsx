@@ -13,7 +13,6 @@ interface Props {
 export default function LoadingState({ label, compact }: Props) {
   const parts = (
     <>
-      {' '}
       <Spinner label={label} large={!compact} />
       <Text color="supporting" style={styles.words}>
         {label}

@@ -71,6 +71,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoFetchModule,
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: device.hideSplashScreen },
   ExpoLocalAuthentication: { authenticateAsync: device.authenticate },
+  ExpoScreenOrientation: {},
   ExpoSharing: { shareAsync: device.share },
   ExpoDocumentPicker: { getDocumentAsync: device.pickFile },
   ExpoSecureStore: {

@@ -148,6 +148,6 @@ describe('with that server open', () => {
     device.pressBack()
     expect(device.leaveApp).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0)
     await tap('Unlock')
-    await see('App lock')
+    await see('Live')
   })
 })

@@ -7,8 +7,9 @@ const elsewhere = Object.keys({ ...globals.builtin, ...globals.browser, ...globa
 
 const iterator = '[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!=Object]'
 const helper = `[property.name=/^(${ITERATOR_HELPERS.join('|')})$/]`
+const notText = 'JSXElement[openingElement.name.name!=Text]'
 
-/** ESLint rules against what works in a browser and in Node, but not on Hermes. */
+/** ESLint rules against what works in a browser and in Node, but not on a phone. */
 module.exports = {
   'no-restricted-globals': [
     'error',
@@ -28,6 +29,10 @@ module.exports = {
   'no-restricted-syntax': [
     'error',
     { selector: `MemberExpression${iterator}${helper}`, message },
+    {
+      selector: `${notText} > JSXText[value=/\\S|^ +$/], ${notText} > JSXExpressionContainer > Literal[value=type(string)]`,
+      message: 'A phone lacks this: it draws words, and even a space, only inside a Text.',
+    },
     { selector: 'Literal[regex.flags=/v/]', message },
   ],
 }

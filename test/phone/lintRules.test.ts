@@ -3,7 +3,8 @@ import { dependencies } from 'react-native/package.json'
 import { HERMES_VERSION } from './hermes'
 import rules from './lintRules'
 
-const complaintsAbout = (code) => new Linter().verify(code, { rules })
+const complaintsAbout = (code) =>
+  new Linter().verify(code, { rules, languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } } })
 
 test('the lists were read from the Hermes that React Native ships', () => {
   expect(dependencies['hermes-compiler']).toBe(HERMES_VERSION)
@@ -19,11 +20,15 @@ test.each([
   'signal.throwIfAborted()',
   'servers.values().map(nameOf)',
   '/[a--b]/v',
+  '<Row>Live</Row>',
+  "<View>{' '}</View>",
 ])('%s is refused', (code) =>
   expect(complaintsAbout(code)).toMatchObject([{ message: expect.stringContaining('A phone lacks this') }]),
 )
 
-test.each(['Object.values(servers).map(nameOf)', '[...servers.values()].findLast(isUp)', 'crypto.randomUUID()'])(
-  '%s is allowed',
-  (code) => expect(complaintsAbout(code)).toEqual([]),
-)
+test.each([
+  'Object.values(servers).map(nameOf)',
+  '[...servers.values()].findLast(isUp)',
+  'crypto.randomUUID()',
+  '<Row>\n  <Text>Live</Text>\n</Row>',
+])('%s is allowed', (code) => expect(complaintsAbout(code)).toEqual([]))
