@@ -7,6 +7,8 @@ import type { Unsubscribe } from '@/types/net'
 
 /** However fast lines come, the list is redrawn at most this often, which leaves time for a tap. */
 const REDRAW_EVERY_MS = 250
+/** With this many new lines at once, every row is drawn anew and none can be read, so it is done half as often. */
+const FLOOD_LINES = 100
 
 export interface LogState extends FollowState {
   /** What the list shows. */
@@ -47,10 +49,11 @@ export function createLogStore(source: LogSource): LogStore {
     const redrawSoon = () => {
       changed = !!resting
       if (resting) return
+      const restMs = REDRAW_EVERY_MS * (buffer.received - shownUpTo > FLOOD_LINES ? 2 : 1)
       resting = setTimeout(() => {
         resting = undefined
         if (changed) redrawSoon()
-      }, REDRAW_EVERY_MS)
+      }, restMs)
       redraw()
     }
     const change = (patch: Partial<LogState>) => {

@@ -31,6 +31,7 @@ function LogList({ log, lines, search }: Props) {
       keyExtractor={keyOf}
       renderItem={renderItem}
       initialScrollIndex={lines.length - 1}
+      drawDistance={isFollowing ? 0 : undefined}
       maintainVisibleContentPosition={{ disabled: isFollowing }}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingVertical: SPACE.row, paddingLeft: left + 4, paddingRight: right + SPACE.gutter }}
