@@ -5,10 +5,12 @@ import { freePort } from '../dev/ports'
 import { serveApp } from '../dev/serveApp'
 import { startFakeServer } from '../dev/server'
 import { beginRun } from '../dev/server/resources/storage/parity'
+import { slotsOf } from '../dev/server/resources/storage/slots'
 import config from '../playwright.config'
 import { savedData } from '../test/e2e/savedData'
 
 const FOLDER = 'docs/images'
+const PHONE = { width: 402, height: 874 }
 /** Fills the sparkline in seconds. */
 const SERVER_SPEED_UP = 10
 const BACKDROPS = {
@@ -27,6 +29,7 @@ async function startBusyServer() {
   await server.powerOn()
   server.state.bootedAt = bootedAt
   server.host = 'tower.localhost'
+  slotsOf(server, 'Parity', 'Data').forEach((slot) => (slot.asleep = false))
   beginRun(server, { percent: 37 })
   return server
 }
@@ -56,6 +59,7 @@ async function saveStrip(browser: Browser, scheme: Scheme, pictures: Buffer[]): 
   const { ground, edge } = BACKDROPS[scheme]
   const page = await browser.newPage()
   await page.setContent(`
+    <!doctype html>
     <style>
       body { display: flex; align-items: start; gap: 32px; margin: 0; padding: 48px; background: ${ground} }
       html { width: max-content }
@@ -67,14 +71,21 @@ async function saveStrip(browser: Browser, scheme: Scheme, pictures: Buffer[]): 
 
 async function main(): Promise<void> {
   const origin = await serveApp(await freePort(), { request: sirv('dev/dist', { single: true }) })
-  const { viewport, isMobile, hasTouch, contextOptions, launchOptions } = config.use!
+  const { isMobile, hasTouch, contextOptions, launchOptions } = config.use!
   const browser = await chromium.launch(launchOptions)
   for (const colorScheme of ['light', 'dark'] as const) {
     const server = await startBusyServer()
     const { entries } = await savedData([{ server, ssh: true }], { active: true })
     const localStorage = entries.map(([name, value]) => ({ name, value }))
     const storageState = { cookies: [], origins: [{ origin, localStorage }] }
-    const page = await browser.newPage({ ...contextOptions, viewport, isMobile, hasTouch, colorScheme, storageState })
+    const page = await browser.newPage({
+      ...contextOptions,
+      viewport: PHONE,
+      isMobile,
+      hasTouch,
+      colorScheme,
+      storageState,
+    })
     await page.goto(origin)
     await saveStrip(browser, colorScheme, await captureScreens(page))
     await page.close()
