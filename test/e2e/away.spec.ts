@@ -67,7 +67,12 @@ test.describe('a second address', { tag: '@daily-away' }, () => {
     await app.open(withAway(away, pin))
     await expect(live(page)).toBeVisible()
     await server.goDown()
-    await expect(page.getByText(/no longer shows the one you trusted/).first()).toBeVisible()
+    await expect(
+      page
+        .getByText(/no longer shows the one you trusted/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible()
     expect(proxy.requests).toEqual([])
   })
 
@@ -78,7 +83,12 @@ test.describe('a second address', { tag: '@daily-away' }, () => {
     await expect(live(page)).toBeVisible()
     await joinNetwork(page, CAFE)
     await Promise.all([server.goDown(), proxy.comeBack()])
-    await expect(page.getByText(/You have not used .* on this network/).first()).toBeVisible()
+    await expect(
+      page
+        .getByText(/You have not used .* on this network/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible()
     expect(keysSentTo(proxy)).toEqual([])
     expect(JSON.stringify(proxy.requests)).not.toContain(TOKEN.value)
   })
@@ -92,7 +102,12 @@ test.describe('plain HTTP', () => {
     await joinNetwork(page, CAFE)
     server.requests.length = 0
     await server.comeBack()
-    await expect(page.getByText(/You have not used .* on this network/).first()).toBeVisible()
+    await expect(
+      page
+        .getByText(/You have not used .* on this network/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible()
   }
 
   test('on a strange network sends the key only after a yes, which is remembered', async ({ app, page, server }) => {
@@ -129,7 +144,12 @@ test.describe('plain HTTP', () => {
   }) => {
     server.faults.httpStatus = 404
     await app.open({ https: false })
-    await expect(page.getByText(/not an Unraid API/).first()).toBeVisible()
+    await expect(
+      page
+        .getByText(/not an Unraid API/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible()
     expect(keysSentTo(server)).toEqual([])
   })
 })

@@ -109,7 +109,7 @@ test('a revoked key opens Edit, and is not tried again', async ({ app, dashboard
   await dashboard.showsBadge('Live')
   server.state.keys.clear()
   await expect(page.getByRole('dialog', { name: 'Edit server' })).toBeVisible()
-  await expect(page.getByText('Auth failed').first()).toBeVisible()
+  await expect(page.getByText('Auth failed').filter({ visible: true }).first()).toBeVisible()
   await expectSilence(page, server)
 })
 

@@ -7,16 +7,16 @@ const [WHITE, NEAR_BLACK] = ['rgb(255, 255, 255)', 'rgb(18, 18, 18)']
 
 test('°F shows on the Dashboard at once, and after a restart', async ({ phone, page }) => {
   await phone.open({ ssh: true })
-  await expect(page.getByText(/\d °C/).first()).toBeVisible()
+  await expect(page.getByText(/\d °C/).filter({ visible: true }).first()).toBeVisible()
   await phone.tab('More')
   await phone.openSettings()
   await page.getByRole('radio', { name: '°F' }).tap()
   await phone.tap('Back')
   await phone.tab('Dashboard')
-  await expect(page.getByText(/\d °F/).first()).toBeVisible()
+  await expect(page.getByText(/\d °F/).filter({ visible: true }).first()).toBeVisible()
   await expect(page.getByText(/\d °C/)).toHaveCount(0)
   await page.reload()
-  await expect(page.getByText(/\d °F/).first()).toBeVisible()
+  await expect(page.getByText(/\d °F/).filter({ visible: true }).first()).toBeVisible()
 })
 
 test('the theme follows the system until one is chosen', async ({ phone, page }) => {

@@ -188,7 +188,7 @@ for (const [layout, card, far, text] of [
   test(`shows the layout ${layout}`, async ({ app, page, server }) => {
     setLayout(server, layout)
     await openStorage(app)
-    await expect(page.getByText('SMART OK').first()).toBeVisible()
+    await expect(page.getByText('SMART OK').filter({ visible: true }).first()).toBeVisible()
     await expect(page.getByRole('heading', { name: /check$/ })).toHaveText(card ? [card] : [])
     await expect(page.getByRole('alert')).toHaveCount(0)
     expect(await page.getByText('SMART OK').count()).toBeLessThan(25)

@@ -69,7 +69,9 @@ test.describe('with one server on two phones', () => {
     await expect.poll(() => JSON.stringify(drive.files)).toContain(`:${moved.ports.http},`)
 
     await comeBackTo(otherPhone)
-    await expect(otherPhone.page.getByText(`was changed to ${moved.host}:${moved.ports.http}`).first()).toBeVisible()
+    await expect(
+      otherPhone.page.getByText(`was changed to ${moved.host}:${moved.ports.http}`).filter({ visible: true }).first(),
+    ).toBeVisible()
     expect(keysSentTo(moved)).not.toContain(adminKey)
     await otherPhone.shot('sync-consent')
     await otherPhone.tap('Connect')

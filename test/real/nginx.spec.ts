@@ -31,7 +31,12 @@ for (const keyType of ['RSA', 'ECDSA']) {
     expect(nginx.requests()).toContain(`https 200 ${TEST_LOGIN.adminKey}`)
 
     await nginx.changeCertificate()
-    await expect(page.getByText(/no longer shows the one you trusted/).first()).toBeVisible()
+    await expect(
+      page
+        .getByText(/no longer shows the one you trusted/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible()
     await form.tap('Edit')
     await trustAndSave()
     await expect(page.getByText('Live', { exact: true })).toBeVisible()
