@@ -12,6 +12,8 @@ module.exports = {
   overrides: [
     {
       test: importsLazily,
+      // The testing library adds its hooks as it loads, which must not happen inside a test.
+      exclude: (file = '') => file.endsWith('.test.tsx'),
       plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
     },
   ],
