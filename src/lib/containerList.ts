@@ -1,5 +1,6 @@
 import type { Container, ContainerCommand, ContainerStatus, StatsTable } from '@/types/container'
 import { validActions } from './actionRules'
+import { byName } from './byName'
 import { hasUpdate, type UpdateTable } from './containerUpdates'
 
 export type ContainerFilter = 'all' | 'running' | 'paused' | 'stopped' | 'updates'
@@ -42,15 +43,6 @@ const FILTERS: Record<ContainerFilter, (container: Container, updates?: UpdateTa
   paused: ({ state }) => state === 'paused',
   stopped: ({ state }) => state === 'exited' || state === 'created',
   updates: hasUpdate,
-}
-
-/** Whatever the case, and with "app-2" before "app-10". Hermes' collator is far too slow for a long list. */
-function byName<T>(items: T[], nameOf: (item: T) => string): T[] {
-  const keyOf = (name: string) => name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'))
-  return items
-    .map((item) => ({ item, key: keyOf(nameOf(item)) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ item }) => item)
 }
 
 function headed(group: GroupHeading['group'], title: string, members: Container[]): ListItem[] {

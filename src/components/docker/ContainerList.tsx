@@ -89,7 +89,7 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
       {choices.filter === 'updates' && <UpdateAllStrip outdated={outdated} />}
     </View>
   )
-  const empty =
+  const drawEmpty = () =>
     containers.length > 0 ? (
       <EmptyState {...(choices.filter === 'updates' && outdated.length === 0 ? NO_UPDATES : NO_MATCH)}>
         <Button label="Show all" onPress={() => setChoices({ ...EVERYTHING, sort: choices.sort })} />
@@ -108,7 +108,7 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
       drawDistance={DRAWN_AHEAD}
       onLoad={() => setLoaded(true)}
       ListHeaderComponent={header || null}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={items.length === 0 ? drawEmpty() : null}
     />
   )
 }

@@ -9,6 +9,7 @@ import Touchable from '@/components/Touchable'
 import { isUp } from '@/lib/containerList'
 import { formatMemory, formatPercent } from '@/lib/format'
 import { SPACE, TARGET } from '@/lib/theme'
+import { useLacksExtras } from '@/queries/containers'
 import { useContainerStats } from '@/queries/containerStats'
 import { showToast } from '@/stores/toastStore'
 import type { Container, ContainerStats } from '@/types/container'
@@ -23,7 +24,10 @@ const loadText = (stats?: ContainerStats) =>
   `CPU ${formatPercent(stats?.cpuPct, 1)} · RAM\u00a0${formatMemory(stats?.memB)}`
 
 /** A component of its own, so that new stats draw these few words and nothing else. */
-const Load = ({ id }: { id: string }) => useContainerStats(id, loadText)
+function Load({ id }: { id: string }) {
+  const text = useContainerStats(id, loadText)
+  return useLacksExtras() ? null : text
+}
 
 interface Props {
   container: Container

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini'
+import { byName } from '@/lib/byName'
 import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
@@ -56,6 +57,6 @@ function toShare({
 export function readShares(link: ServerLink): Promise<Result<Share[]>> {
   return attempt(async () => {
     const { shares } = await send(link, SHARES)
-    return shares.map(toShare).sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }))
+    return byName(shares.map(toShare), ({ name }) => name)
   })
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini'
+import { byName } from '@/lib/byName'
 import { attempt, fail } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
@@ -53,8 +54,7 @@ function toVm({ id, name, state }: z.infer<typeof domainSchema>): Vm {
 export async function readVms(link: ServerLink): Promise<Result<Vm[] | null>> {
   const result = await attempt(async () => {
     const { domains } = (await send(link, LIST)).vms
-    const order = new Intl.Collator('en', { numeric: true })
-    return domains.map(toVm).sort((a, b) => order.compare(a.name, b.name))
+    return byName(domains.map(toVm), ({ name }) => name)
   })
   return !result.ok && result.failure.message.includes(SERVICE_OFF_TEXT) ? { ok: true, value: null } : result
 }
