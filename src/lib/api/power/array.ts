@@ -56,8 +56,11 @@ async function unlock(link: ServerLink, passphrase: string, sshAnswers: boolean)
   if (problem) fail({ kind: 'refusal' }, problem)
   // SSH comes first because it is always encrypted, and the API may be on plain HTTP.
   if (!sshAnswers) {
-    if (!link.shell || (await link.address()).useHttps) return send(link, UNLOCK, { passphrase })
-    fail({ kind: 'refusal' }, 'SSH does not answer, and plain HTTP would expose the passphrase. It was not sent.')
+    if ((await link.address()).useHttps) return send(link, UNLOCK, { passphrase })
+    fail(
+      { kind: 'refusal' },
+      'Plain HTTP would expose the passphrase, so it was not sent. It needs HTTPS or working SSH.',
+    )
   }
   const stdin = encodeForm({ cmdStart: 'Start', luksKey: Buffer.from(passphrase).toString('base64') })
   const complaint = (await runOnHost(link, POST_FORM, { stdin })).trim()

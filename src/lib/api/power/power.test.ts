@@ -67,6 +67,12 @@ describe('an encrypted array', () => {
     expect([result.ok, mutationsTo(server).length]).toEqual([useHttps, Number(useHttps)])
   })
 
+  test('is not started over plain HTTP without SSH', async () => {
+    const { server, api } = quickServer({ passphrase: PASSPHRASE })
+    const result = await startArray({ ...api, address: async () => ({ useHttps: false }) }, PASSPHRASE)
+    expect([result.failure.message, mutationsTo(server)]).toEqual([expect.stringContaining('HTTPS or working SSH'), []])
+  })
+
   test('names the API that it needs without SSH', async () => {
     const { api } = quickServer({ apiVersion: '4.35.1', passphrase: PASSPHRASE })
     expect((await startArray(api, PASSPHRASE)).failure.message).toContain('4.36.0')
