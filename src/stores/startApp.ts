@@ -1,6 +1,7 @@
 import { provideServices } from '@/lib/services'
 import { clearEarlierInstall } from '@/lib/storage/install'
 import { onSecretsChange } from '@/lib/storage/vault'
+import { readStoredLedger } from '@/lib/sync/ledger'
 import type { Unsubscribe } from '@/types/net'
 import type { Services } from '@/types/services'
 import { askForKeyIfRefused, connections, followServers, showLastKnown } from './connectionStore'
@@ -19,6 +20,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
   const { getState: settings } = useSettingsStore
   const pollSeconds = () => settings().pollSeconds
   await Promise.all([readOrReport(clearEarlierInstall), loadServers(), loadSavedStores()])
+  void readOrReport(readStoredLedger)
 
   let liveId: string | undefined
   const reconcile = () => {

@@ -19,8 +19,11 @@ const FORMAT: RecordFormat<SyncLedger> = {
 export const changeLedger = (patch: Partial<SyncLedger>): Promise<SyncLedger> =>
   updateRecord(NAME, FORMAT, (current = EMPTY_LEDGER) => ({ ...current, ...patch }))
 
+/** Fails if it is damaged. */
+export const readStoredLedger = (): Promise<SyncLedger | undefined> => readRecord(NAME, FORMAT)
+
 /** Undefined if sync has never been on here. A damaged one is set aside, and the cloud fills a new one. */
-export const readLedger = (): Promise<SyncLedger | undefined> => readRecord(NAME, FORMAT).catch(() => changeLedger({}))
+export const readLedger = (): Promise<SyncLedger | undefined> => readStoredLedger().catch(() => changeLedger({}))
 
 /** The copies that were merged into a server go with it. */
 function withoutMergesInto(id: string, deletions: Deletion[]): Deletion[] {
