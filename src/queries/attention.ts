@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { hashKey, useIsFetching, type Query } from '@tanstack/react-query'
 import { readContainerStatuses } from '@/lib/api/docker/list'
 import { findingsIn, gapsIn, type Finding, type ServerFacts } from '@/lib/attention'
 import { withHostDisks } from '@/lib/diskRules'
@@ -28,6 +29,14 @@ const OUT_OF_DATE = {
 
 const containerStatusesQuery = { key: ['containerStatuses'], read: readContainerStatuses, poll: true, persist: true }
 
+/** An older reading, as from the last launch, does not vouch for the server while a new one is on its way. */
+const VOUCHES_FOR_MS = 3 * 60_000
+const READINGS = [storageQuery, hostDisksQuery, parityHealthQuery, containerStatusesQuery, vmsQuery, upsQuery].map(
+  ({ key }) => hashKey(key),
+)
+const isOldReading = ({ queryHash, state }: Query) =>
+  READINGS.includes(queryHash) && state.status === 'success' && Date.now() - state.dataUpdatedAt > VOUCHES_FOR_MS
+
 interface Attention {
   findings: Finding[]
   /** What has not been checked. */
@@ -55,6 +64,7 @@ export function useAttention(where: keyof typeof PACE, now: number): Attention {
     ups: useServerQuery(paced(upsQuery), asked),
     counts: useServerQuery(paced(notificationCountsQuery), asked),
   }
+  const renewing = useIsFetching({ predicate: isOldReading }, cacheOf(serverId)) > 0
   // Unraid raises an alert for a disk in trouble, so a new one is reason to look at the disks now.
   const alerts = views.counts.data?.unreadAlerts
   useEffect(() => {
@@ -83,6 +93,6 @@ export function useAttention(where: keyof typeof PACE, now: number): Attention {
   return {
     findings: findingsIn(lastKnown, now, unit),
     gaps: gapsIn(current),
-    loading: Object.values(views).some((view) => view.loading),
+    loading: renewing || Object.values(views).some((view) => view.loading),
   }
 }

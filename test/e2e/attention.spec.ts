@@ -23,6 +23,19 @@ test.describe('Needs attention', { tag: '@daily-attention' }, () => {
     })
   }
 
+  test('a reading from an hour ago does not say that all is well', async ({ page, app, server }) => {
+    await app.open({ ssh: true })
+    await expect(group(page, 'All is well')).toBeVisible()
+    await app.toBackground()
+    await page.clock.setSystemTime(Date.now() + 3_600_000)
+    server.faults.hang = ['Query.array']
+    await app.toForeground()
+    await expect(page.getByText('Live', { exact: true })).toBeVisible()
+    await expect(group(page, 'Checking the server…')).toBeVisible()
+    server.release()
+    await expect(group(page, 'All is well')).toBeVisible()
+  })
+
   test('lists trouble by severity, and each row opens the place to mend it', async ({ page, app, server }) => {
     slotNamed(server, 'disk1').smartFailed = true
     slotNamed(server, 'disk3').tempC = 53
