@@ -9,7 +9,7 @@ import { counted, formatDate, formatDuration, formatPercent, formatSize, formatT
 import { isOverdue } from './parityRules'
 
 /** Where the owner can do something about a finding. */
-export type Place =
+export type PlaceToMend =
   { at: 'storage'; diskId?: string } | { at: 'container'; name: string } | { at: 'vms' | 'power' | 'notifications' }
 
 export interface Finding {
@@ -17,7 +17,7 @@ export interface Finding {
   severity: 'red' | 'amber'
   title: string
   detail?: string
-  place: Place
+  place: PlaceToMend
   isSmartFailure?: boolean
 }
 
@@ -36,7 +36,7 @@ export interface ServerFacts {
 type Verdict = Finding | false | 0 | undefined
 
 const findingAt =
-  (place: Place) =>
+  (place: PlaceToMend) =>
   (severity: Finding['severity'], title: string, detail?: string): Finding => ({ severity, title, detail, place })
 
 const inStorage = findingAt({ at: 'storage' })

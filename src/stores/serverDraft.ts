@@ -12,7 +12,7 @@ import { services } from '@/lib/services'
 import { readSecrets } from '@/lib/storage/vault'
 import type { Result } from '@/types/result'
 import type { Address, SavedServer, Secrets } from '@/types/server'
-import type { AddressTest, Finding, Place, ServerFacts } from '@/types/serverTest'
+import type { AddressTest, TestFinding, Place, TestedServer } from '@/types/serverTest'
 import { connections } from './connectionStore'
 import { findServer, saveServer } from './serversStore'
 
@@ -26,7 +26,7 @@ interface Target {
   isNew: boolean
 }
 
-export type Report = Target & AddressTest & { findings: Finding[] }
+export type Report = Target & AddressTest & { findings: TestFinding[] }
 
 /** A server while its form is open, with the trust that the owner has given there. Nothing is stored before `save`. */
 export class ServerDraft {
@@ -78,7 +78,7 @@ export class ServerDraft {
     return { ...target, ...test, findings: addressFindings(test, consent) }
   }
 
-  async testSsh(input: ServerInput, { host }: Address, facts: ServerFacts): Promise<Finding | undefined> {
+  async testSsh(input: ServerInput, { host }: Address, facts: TestedServer): Promise<TestFinding | undefined> {
     const { user, port = facts.ssh.port ?? DEFAULT_SSH_PORT } = input.ssh
     if (!user) return undefined
     if (facts.ssh.enabled === false) return SSH_OFF

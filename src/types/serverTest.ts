@@ -4,7 +4,7 @@ import type { Address, Secrets } from './server'
 export type Place = 'home' | 'away'
 
 /** What a server tells of itself in a Test. A part that the key may not read is missing. */
-export interface ServerFacts {
+export interface TestedServer {
   apiVersion: string
   osVersion?: string
   name?: string
@@ -23,7 +23,7 @@ export interface ShownCertificate {
 export interface AddressTest {
   place: Place
   address: Address
-  outcome: Result<ServerFacts>
+  outcome: Result<TestedServer>
   certificate?: ShownCertificate
 }
 
@@ -34,7 +34,7 @@ export type Offer =
   | { kind: 'hostKey'; failure: Extract<Failure, { kind: 'hostKey' }> }
 
 /** One line of a Test's answer. */
-export interface Finding {
+export interface TestFinding {
   level: 'ok' | 'warning' | 'failed'
   title: string
   message: string

@@ -7,7 +7,7 @@ import Divider from '@/components/Divider'
 import FactStrip from '@/components/FactStrip'
 import SectionCard from '@/components/SectionCard'
 import { useNow } from '@/components/useNow'
-import type { Place } from '@/lib/attention'
+import type { PlaceToMend } from '@/lib/attention'
 import { SPACE } from '@/lib/theme'
 import { useAttention } from '@/queries/attention'
 import { useAnswering, useConnection } from '@/queries/server'
@@ -33,7 +33,7 @@ export default function NeedsAttention() {
   const [expanded, setExpanded] = useState(false)
   if (findings.length === 0) return <QuietLine {...rest} />
 
-  const open = (place: Place) => {
+  const open = (place: PlaceToMend) => {
     if (place.at === 'storage') navigation.navigate('Tabs', { screen: 'Storage', params: { diskId: place.diskId } })
     else if (place.at === 'container')
       navigation.navigate('Tabs', { screen: 'Docker', params: { containerName: place.name } })

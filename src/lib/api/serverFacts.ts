@@ -4,7 +4,7 @@ import { featuresOf, type Features } from '@/lib/features'
 import { neededPermissions } from '@/lib/permissions'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
-import type { ServerFacts } from '@/types/serverTest'
+import type { TestedServer } from '@/types/serverTest'
 import { maybe } from './lenient'
 import { defineOperation } from './operation'
 import { send } from './request'
@@ -51,7 +51,7 @@ async function readMissingPermissions(link: ServerLink, has: Features): Promise<
 }
 
 /** Each part is a request of its own, since one forbidden field would blank a shared reply. */
-export function readServerFacts(link: ServerLink): Promise<Result<ServerFacts>> {
+export function readServerFacts(link: ServerLink): Promise<Result<TestedServer>> {
   return attempt(async () => {
     const apiVersion = await link.apiVersion()
     const [identity, settings, missingPermissions] = await Promise.all([

@@ -3,7 +3,7 @@ import { KEYS_PAGE } from '@/lib/permissions'
 import { secretName } from '@/lib/secrets'
 import type { Failure, Result } from '@/types/result'
 import type { Address, Secrets } from '@/types/server'
-import type { AddressTest, Finding, ServerFacts, ShownCertificate } from '@/types/serverTest'
+import type { AddressTest, TestFinding, TestedServer, ShownCertificate } from '@/types/serverTest'
 import { readHostInput } from './hostInput'
 
 const TITLES: Record<string, string> = {
@@ -21,12 +21,16 @@ const TITLES: Record<string, string> = {
   tooOld: 'Too old',
 }
 
-const failed = (title: string, message: string): Finding => ({ level: 'failed', title, message })
-const warning = (title: string, message: string): Finding => ({ level: 'warning', title, message })
+const failed = (title: string, message: string): TestFinding => ({ level: 'failed', title, message })
+const warning = (title: string, message: string): TestFinding => ({ level: 'warning', title, message })
 
-function aboutFacts({ name, osVersion, apiVersion, missingPermissions: missing }: ServerFacts): Finding[] {
+function aboutFacts({ name, osVersion, apiVersion, missingPermissions: missing }: TestedServer): TestFinding[] {
   const title = osVersion ? `Unraid ${osVersion}` : 'Unraid'
-  const connected: Finding = { level: 'ok', title, message: `Connected to ${name || 'the server'} · API ${apiVersion}` }
+  const connected: TestFinding = {
+    level: 'ok',
+    title,
+    message: `Connected to ${name || 'the server'} · API ${apiVersion}`,
+  }
   if (missing?.length === 0) return [connected]
   const lack = missing
     ? `The key lacks ${missing.join(', ')}. Everything else will work.`
@@ -34,7 +38,7 @@ function aboutFacts({ name, osVersion, apiVersion, missingPermissions: missing }
   return [connected, warning('Missing permission', `${lack} Edit it under ${KEYS_PAGE}.`)]
 }
 
-function aboutCertificate(address: Address, { fingerprint, valid }: ShownCertificate, changed: boolean): Finding {
+function aboutCertificate(address: Address, { fingerprint, valid }: ShownCertificate, changed: boolean): TestFinding {
   const compare = 'Compare its SHA-256 fingerprint with the one that your browser shows for the server.'
   const finding = valid
     ? warning(
@@ -54,7 +58,7 @@ function aboutCertificate(address: Address, { fingerprint, valid }: ShownCertifi
   return { ...finding, fingerprint, offer: { kind: 'trust', label: 'Trust this certificate', secrets } }
 }
 
-function aboutRedirect({ place, address: from }: AddressTest, location: string): Finding {
+function aboutRedirect({ place, address: from }: AddressTest, location: string): TestFinding {
   // Anything else, such as a proxy's sign-in page, is no home of the API.
   const read = /^https?:\/\/[^/?#]+(\/|\/graphql)?$/i.test(location) ? readHostInput(location) : undefined
   const address = read && 'host' in read ? { ...from, ...read } : from
@@ -86,7 +90,7 @@ function adviceOn(failure: Failure): string {
 }
 
 /** What a Test of one address tells the owner. `consent` is the change that records their yes to using it here. */
-export function addressFindings(test: AddressTest, consent: Secrets): Finding[] {
+export function addressFindings(test: AddressTest, consent: Secrets): TestFinding[] {
   const { address, outcome, certificate } = test
   if (outcome.ok) return aboutFacts(outcome.value)
   const { failure } = outcome
@@ -115,8 +119,8 @@ export const SSH_INCOMPLETE = warning('SSH was not tested', 'Enter the SSH passw
 export function sshFinding(
   login: Result<void>,
   { user, port }: { user: string; port: number },
-  facts: ServerFacts,
-): Finding {
+  facts: TestedServer,
+): TestFinding {
   if (login.ok) return { level: 'ok', title: 'SSH works', message: `Logged in as ${user} on port ${port}.` }
   const { failure } = login
   if (failure.kind === 'hostKey') {
