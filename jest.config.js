@@ -1,5 +1,10 @@
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' }
 
+function babelFor(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$']
+  return [transformer, { ...options, plugins: ['./test/phone/metroImport.js'] }]
+}
+
 // *.test.ts is logic, run in plain Node. *.test.tsx needs React Native, and runs once for each phone platform.
 const phone = (platform) => ({
   displayName: platform,
@@ -10,10 +15,7 @@ const phone = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {
     '\\.svg$': '<rootDir>/test/support/svgTransform.js',
-    '^(?!.*node_modules).+\\.tsx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['./test/phone/metroImport.js'] },
-    ],
+    '^(?!.*node_modules).+\\.tsx?$': babelFor(platform),
   },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|@react-navigation|nitro-core|standard-navigation).+js$',
