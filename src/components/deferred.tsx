@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType } from 'react'
+import { startTransition, useEffect, useState, type ComponentType } from 'react'
 import { useIsFocused } from '@react-navigation/native'
 import { attempt, unwrap } from '@/lib/failure'
 import type { Result } from '@/types/result'
@@ -19,7 +19,8 @@ export function deferred<Props extends object>(
       const start = async () => {
         const result = await attempt(load)
         if (result.ok) known = result
-        setLoaded(result)
+        if (focused) setLoaded(result)
+        else startTransition(() => setLoaded(result))
       }
       if (focused) return void start()
       const timer = setTimeout(start, BEHIND_DELAY_MS)
