@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState, type ComponentType } from 'react'
+import type { ComponentType } from 'react'
 import { AppState } from 'react-native'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -16,12 +16,9 @@ import type { Services } from '@/types/services'
 
 function App() {
   const ready = useSessionStore((state) => state.ready)
-  const [shown, setShown] = useState(false)
-  // A transition gives way to the server's replies, so the first requests go on while the first screen is built.
-  useEffect(() => startTransition(() => setShown(ready)), [ready])
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {shown && (
+      {ready && (
         <AppTheme>
           <Navigation>
             <AppLock>
