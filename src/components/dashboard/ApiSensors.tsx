@@ -21,7 +21,7 @@ export default function ApiSensors() {
   const isLive = (label: string) => cpu.data?.boardTemps.some((live) => live.label === label)
   return (
     <>
-      {has?.cpuTemperature && (
+      {(has?.cpuTemperature || cpu.data) && (
         <QueryState compact view={cpu} what="the CPU temperature">
           {(sensors) => <SensorList sensors={sensors} empty="The server reports no CPU temperature." />}
         </QueryState>
