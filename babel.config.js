@@ -1,20 +1,18 @@
 const { join } = require('node:path')
 
-/**
- * In these, an imported module runs when it is first used, so a launch runs only the code that it needs. None of them
- * relies on the side effects of a named import. Metro's inlineRequires leaves out default imports, such as components.
- */
-const importsLazily = (file = '') =>
+const runsAtLaunch = (file = '') =>
   file.startsWith(join(__dirname, 'src')) || /node_modules[\\/](zod|@react-navigation|@tanstack)[\\/]/.test(file)
+
+const isEsModule = (source) => /^(\.|@\/|zod\/|react-native-web\/)/.test(source) && !/\.(json|png)$/.test(source)
+
+// With Metro's inlineRequires, a module runs when it is first used. That leaves out any import that is wrapped in case
+// it is CommonJS, as each default import is, so the wrapper is dropped wherever it cannot be needed.
+const toPlainRequires = {
+  importInterop: (source) => (isEsModule(source) ? 'none' : 'babel'),
+  lazy: ['color'],
+}
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  overrides: [
-    {
-      test: importsLazily,
-      // The testing library adds its hooks as it loads, which must not happen inside a test.
-      exclude: (file = '') => file.endsWith('.test.tsx'),
-      plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
-    },
-  ],
+  overrides: [{ test: runsAtLaunch, plugins: [['@babel/plugin-transform-modules-commonjs', toPlainRequires]] }],
 }

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react'
+import { startTransition, useEffect, useState, type ComponentType } from 'react'
 import { AppState } from 'react-native'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -10,15 +10,20 @@ import ServerFormHost from '@/components/servers/ServerFormHost'
 import AppLock from '@/components/settings/AppLock'
 import Navigation from '@/navigation/Navigation'
 import Screens from '@/navigation/Screens'
+import { expectFirstScreen } from '@/stores/firstScreen'
 import { setForeground, useSessionStore } from '@/stores/sessionStore'
 import { startApp } from '@/stores/startApp'
 import type { Services } from '@/types/services'
 
-function App() {
+function App({ onDrawn }: { onDrawn(): void }) {
   const ready = useSessionStore((state) => state.ready)
+  const [shown, setShown] = useState(false)
+  // A transition gives way to the server's replies, so the first screen can open with fresh figures.
+  useEffect(() => startTransition(() => setShown(ready)), [ready])
+  useEffect(() => void (shown && onDrawn()), [shown, onDrawn])
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {ready && (
+      {shown && (
         <AppTheme>
           <Navigation>
             <AppLock>
@@ -40,7 +45,10 @@ function App() {
 export default function createApp(services: Services): ComponentType {
   // Not in an effect: when Android gives the running app a new window, it resumes before React has mounted there.
   AppState.addEventListener('change', (state) => setForeground(state !== 'background'))
+  const onDrawn = expectFirstScreen()
   void startApp(services)
   void preventAutoHideAsync()
-  return App
+  return function Belfry() {
+    return <App onDrawn={onDrawn} />
+  }
 }

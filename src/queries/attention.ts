@@ -27,7 +27,7 @@ const OUT_OF_DATE = {
   card: { unlisted: [], unmountable: [], asleep: [] },
 }
 
-const containerStatusesQuery = { key: ['containerStatuses'], read: readContainerStatuses, poll: true, persist: true }
+const containerStatusesQuery = { key: ['containerStatuses'], read: (link) => readContainerStatuses(link), poll: true, persist: true }
 
 /** An older reading, as from the last launch, does not vouch for the server while a new one is on its way. */
 const VOUCHES_FOR_MS = 3 * 60_000

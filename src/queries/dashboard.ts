@@ -12,20 +12,20 @@ const LOOK_FOR_UPS_MS = 60_000
 
 export const systemQuery: ServerQuery<SystemInfo> = {
   key: ['system'],
-  read: readSystem,
+  read: (link) => readSystem(link),
   staleMs: 60_000,
   persist: true,
 }
 
 export const hostRatesQuery: ServerQuery<MetricSample> = {
   key: ['hostRates'],
-  read: readHostRates,
+  read: (link) => readHostRates(link),
   poll: true,
   needsSsh: true,
 }
 
 /** Null when the server has no UPS. */
-export const upsQuery: ServerQuery<UpsStatus | null> = { key: ['ups'], read: readUps, poll: true, persist: true }
+export const upsQuery: ServerQuery<UpsStatus | null> = { key: ['ups'], read: (link) => readUps(link), poll: true, persist: true }
 
 /** The API logs an error each time it is asked for a UPS that is not there, so that is done seldom. */
 export function useUps(): QueryView<UpsStatus | null> {

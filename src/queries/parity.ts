@@ -5,14 +5,14 @@ import type { ServerQuery } from './serverQuery'
 
 export const parityQuery: ServerQuery<ParityCheck> = {
   key: ['parity', 'status'],
-  read: readParity,
+  read: (link) => readParity(link),
   poll: true,
   persist: true,
 }
 
 export const parityHealthQuery: ServerQuery<ParityHealth> = {
   key: ['parity', 'health'],
-  read: readParityHealth,
+  read: (link) => readParityHealth(link),
   poll: 60_000,
   persist: true,
 }

@@ -8,7 +8,7 @@ const POLL_MS = 10_000
 
 export const boardSensorsQuery: ServerQuery<BoardSensors> = {
   key: ['sensors', 'board'],
-  read: readBoardSensors,
+  read: (link) => readBoardSensors(link),
   poll: POLL_MS,
   persist: true,
   needsSsh: true,
@@ -16,7 +16,7 @@ export const boardSensorsQuery: ServerQuery<BoardSensors> = {
 
 export const cpuTemperatureQuery: ServerQuery<BoardSensors> = {
   key: ['sensors', 'cpu'],
-  read: readCpuTemperature,
+  read: (link) => readCpuTemperature(link),
   poll: POLL_MS,
   persist: true,
 }

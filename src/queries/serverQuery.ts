@@ -10,7 +10,10 @@ const UNSAVED_GC_MS = 5 * 60_000
 /** One thing to read from a server. Belfry repeats it by itself, so it must never wake a disk. */
 export interface ServerQuery<T> {
   key: QueryKey
-  /** `T` is plain JSON and never undefined: use null for "there is none". */
+  /**
+   * `T` is plain JSON and never undefined: use null for "there is none". The Dashboard's queries wrap their function in
+   * an arrow, so that its module is loaded at the first read and not at launch.
+   */
   read(link: ServerLink): Promise<Result<T>>
   /** While a screen shows it: `true` for every `pollSeconds`, or a number of milliseconds for no more often than that. */
   poll?: boolean | number

@@ -5,21 +5,21 @@ import type { ServerQuery } from './serverQuery'
 
 export const arrayUsageQuery: ServerQuery<ArrayUsage> = {
   key: ['storage', 'usage'],
-  read: readArrayUsage,
+  read: (link) => readArrayUsage(link),
   poll: 30_000,
   persist: true,
 }
 
 export const storageQuery: ServerQuery<Storage> = {
   key: ['storage', 'array'],
-  read: readStorage,
+  read: (link) => readStorage(link),
   poll: true,
   persist: true,
 }
 
 export const hostDisksQuery: ServerQuery<HostDisks> = {
   key: ['storage', 'host'],
-  read: readHostDisks,
+  read: (link) => readHostDisks(link),
   poll: true,
   persist: true,
   needsSsh: true,
@@ -27,7 +27,7 @@ export const hostDisksQuery: ServerQuery<HostDisks> = {
 
 export const fillLimitsQuery: ServerQuery<FillLimits> = {
   key: ['storage', 'fillLimits'],
-  read: readFillLimits,
+  read: (link) => readFillLimits(link),
   staleMs: 10 * 60_000,
   persist: true,
 }

@@ -10,6 +10,7 @@ import type { ConnectionState, ServerLink } from '@/types/link'
 import type { MetricSample } from '@/types/metrics'
 import type { Result } from '@/types/result'
 import type { Address, SavedServer } from '@/types/server'
+import { afterFirstScreen } from './firstScreen'
 import { addSample, markCached, useLiveStore } from './liveStore'
 import { openServerForm } from './serverFormStore'
 import { changeSecrets, putServer } from './serversStore'
@@ -57,6 +58,7 @@ function connect(server: SavedServer, pollSeconds: () => number): Connection {
   return new Connection(server, {
     openPush: openPushChannel,
     pollSeconds,
+    afterLaunch: afterFirstScreen,
     onState: (state) => showState(id, state),
     // "Last updated" shows minutes, so both of these are saved once a minute.
     onSample: (sample) => {
@@ -102,6 +104,7 @@ export async function showLastKnown(serverId: string): Promise<void> {
 /** Calls a function of src/lib/api on a server. */
 export function callServer<T>(serverId: string, call: (link: ServerLink) => Promise<Result<T>>): Promise<Result<T>> {
   return attempt(async () => {
+    await afterFirstScreen()
     const connection =
       connections.get(serverId) ?? fail({ kind: 'unreachable', reason: 'other' }, 'This server has been removed.')
     await connection.loadSecrets()

@@ -31,6 +31,8 @@ const API_SECRET = /^(apiKey|header:|address:|certificate:)/
 export interface ConnectionOptions {
   openPush(options: PushOptions): PushChannel
   pollSeconds(): number
+  /** Only the probe goes out before this has ended: all else needs the API's version. */
+  afterLaunch?(): Promise<void>
   onState(state: ConnectionState): void
   onSample(sample: MetricSample): void
   onSeen(): void
@@ -62,6 +64,7 @@ export class Connection implements ServerLink {
     onChange: () => this.publish(),
   })
   private readonly version = new Once(async () => {
+    await this.options.afterLaunch?.()
     const version = await readApiVersion(this)
     if (!version.ok && version.failure.kind === 'tooOld') this.goDown(version.failure)
     this.lastVersion = unwrap(version)

@@ -13,7 +13,7 @@ export const NOTIFICATIONS_KEY = ['notifications']
 
 export const notificationCountsQuery: ServerQuery<NotificationCounts> = {
   key: [...NOTIFICATIONS_KEY, 'counts'],
-  read: readNotificationCounts,
+  read: (link) => readNotificationCounts(link),
   poll: 30_000,
   persist: true,
 }
