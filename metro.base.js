@@ -7,8 +7,5 @@ module.exports = (projectRoot) => {
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo')
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg')
   config.resolver.sourceExts.push('svg')
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
-  })
   return config
 }

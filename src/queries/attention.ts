@@ -4,6 +4,7 @@ import { readContainerStatuses } from '@/lib/api/docker/list'
 import { findingsIn, gapsIn, type Finding, type ServerFacts } from '@/lib/attention'
 import { withHostDisks } from '@/lib/diskRules'
 import { useSettingsStore } from '@/stores/settingsStore'
+import type { ServerLink } from '@/types/link'
 import { cacheOf, restoreCache } from './cache'
 import { upsQuery } from './dashboard'
 import { notificationCountsQuery } from './notifications/counts'
@@ -27,7 +28,12 @@ const OUT_OF_DATE = {
   card: { unlisted: [], unmountable: [], asleep: [] },
 }
 
-const containerStatusesQuery = { key: ['containerStatuses'], read: (link) => readContainerStatuses(link), poll: true, persist: true }
+const containerStatusesQuery = {
+  key: ['containerStatuses'],
+  read: (link: ServerLink) => readContainerStatuses(link),
+  poll: true,
+  persist: true,
+}
 
 /** An older reading, as from the last launch, does not vouch for the server while a new one is on its way. */
 const VOUCHES_FOR_MS = 3 * 60_000

@@ -43,7 +43,7 @@ export function loadEveryModule() {
   }
 }
 
-const trees = () => [screen.toJSON()].flat()
+const trees = () => [screen.toJSON() ?? []].flat()
 
 export const until = (check) =>
   waitFor(check, {

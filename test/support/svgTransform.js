@@ -1,1 +1,3 @@
-module.exports = { process: () => ({ code: 'module.exports = "Svg"' }) }
+const code = 'exports.default = "Svg"'
+
+module.exports = { process: () => ({ code }), getCacheKey: () => Buffer.from(code).toString('hex') }
