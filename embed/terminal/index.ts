@@ -39,7 +39,8 @@ function receive(message: ToTerminal): void {
       startAfresh(terminal)
       return terminal.focus()
     case 'output':
-      return terminal.write(fromBase64(message.data), () => send({ type: 'drawn' }))
+      // The frame goes first, and the receipt after it.
+      return terminal.write(fromBase64(message.data), () => setTimeout(() => send({ type: 'drawn' })))
     case 'restore':
       input.replaying = true
       return terminal.write(fromBase64(message.data), () => (input.replaying = false))

@@ -42,6 +42,17 @@ body {
   caret-color: transparent;
 }
 
+/* xterm.js moves the unseen field along with its cursor, which costs each echo a layout. */
+.xterm .xterm-helper-textarea {
+  top: 0 !important;
+  left: 0 !important;
+}
+
+/* A row that changes is laid out and painted without the others. */
+.xterm-rows > div {
+  contain: strict;
+}
+
 .handle {
   position: absolute;
   top: 0;
