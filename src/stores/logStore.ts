@@ -7,8 +7,10 @@ import type { Unsubscribe } from '@/types/net'
 
 /** However fast lines come, the list is redrawn at most this often, which leaves time for a tap. */
 const REDRAW_EVERY_MS = 250
-/** With this many new lines at once, every row is drawn anew and none can be read, so it is done half as often. */
+/** With more lines than this in that time, every row is drawn anew and none can be read. */
 const FLOOD_LINES = 100
+/** So a flood is redrawn only this often, and once more as soon as it ebbs. */
+const FLOOD_REDRAW_EVERY_MS = 1000
 
 export interface LogState extends FollowState {
   /** What the list shows. */
@@ -46,14 +48,18 @@ export function createLogStore(source: LogSource): LogStore {
       if (fresh) shownUpTo = buffer.received
       set({ mode: feed.mode, failure: feed.failure, waiting: buffer.received - shownUpTo, ...fresh })
     }
+    const rest = (untilMs = REDRAW_EVERY_MS) => {
+      const { received } = buffer
+      resting = setTimeout(() => {
+        resting = undefined
+        if (buffer.received - received > FLOOD_LINES && untilMs < FLOOD_REDRAW_EVERY_MS) rest(untilMs + REDRAW_EVERY_MS)
+        else if (changed) redrawSoon()
+      }, REDRAW_EVERY_MS)
+    }
     const redrawSoon = () => {
       changed = !!resting
       if (resting) return
-      const restMs = REDRAW_EVERY_MS * (buffer.received - shownUpTo > FLOOD_LINES ? 2 : 1)
-      resting = setTimeout(() => {
-        resting = undefined
-        if (changed) redrawSoon()
-      }, restMs)
+      rest()
       redraw()
     }
     const change = (patch: Partial<LogState>) => {

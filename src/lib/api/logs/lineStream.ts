@@ -8,6 +8,8 @@ const NEWLINE = 0x0a
 /** Enough of an unfinished line for its time stamp, and to tell that it is too long. */
 const UNFINISHED_LIMIT_BYTES = LINE_LIMIT_BYTES + 64
 
+const utf8 = new TextDecoder('utf-8', { ignoreBOM: true })
+
 export type Stream = 'stdout' | 'stderr'
 
 /** Takes bytes in any pieces, and gives the lines that they finish. A line with no end takes no more memory. */
@@ -15,12 +17,12 @@ export function createLineSplitter(): { take(bytes: Uint8Array): string[]; end()
   let unfinished = Buffer.alloc(0)
   return {
     take(bytes) {
-      const all = Buffer.concat([unfinished, Buffer.from(bytes)])
+      const all = Buffer.concat([unfinished, bytes])
       const end = all.lastIndexOf(NEWLINE)
       unfinished = Buffer.from(all.subarray(end + 1, end + 1 + UNFINISHED_LIMIT_BYTES))
-      return end < 0 ? [] : all.toString('utf8', 0, end).split('\n')
+      return end < 0 ? [] : utf8.decode(all.subarray(0, end)).split('\n')
     },
-    end: () => (unfinished.length > 0 ? [unfinished.toString()] : []),
+    end: () => (unfinished.length > 0 ? [utf8.decode(unfinished)] : []),
   }
 }
 
