@@ -1,4 +1,4 @@
-import { startTransition, useState, type Ref } from 'react'
+import { startTransition, useMemo, useState, type Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { SPACE } from '@/lib/theme'
@@ -10,6 +10,8 @@ import { usePullToRefresh } from './usePullToRefresh'
 const STAY_AT_OFFSET = { disabled: true }
 // About a screen of rows. Each batch costs a layout of the whole list.
 const FIRST_BATCH = { initialDrawBatchSize: 8 }
+// Enough to fill a tablet. The list lays out every row that it is given, in view or not.
+const FIRST_ROWS = 24
 
 interface Props<T> extends FlashListProps<T> {
   ref?: Ref<FlashListRef<T>>
@@ -18,14 +20,18 @@ interface Props<T> extends FlashListProps<T> {
 const Gap = () => <View style={styles.gap} />
 
 /** What ScreenScroll is, for a list that may be long. */
-export default function ScreenList<T>({ drawDistance = 250, onLoad, ...list }: Props<T>) {
+export default function ScreenList<T>({ data, drawDistance = 250, onLoad, onEndReached, ...list }: Props<T>) {
   const padding = usePagePadding()
   const refreshControl = usePullToRefresh()
   // The rows in view come first. Those beyond them follow in a pass that gives way to touches.
   const [loaded, setLoaded] = useState(false)
+  // Not in that pass: FlashList takes in new data as it renders, so a render that is set aside would mislead it.
+  const [whole, setWhole] = useState(false)
+  const rows = useMemo(() => (whole ? data : data?.slice(0, FIRST_ROWS)), [whole, data])
   return (
     <Greyed>
       <FlashList
+        data={rows}
         tabIndex={0}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -35,12 +41,14 @@ export default function ScreenList<T>({ drawDistance = 250, onLoad, ...list }: P
         contentContainerStyle={padding}
         overrideProps={FIRST_BATCH}
         drawDistance={loaded ? drawDistance : 0}
-        onLoad={(info) =>
+        onEndReached={whole ? onEndReached : undefined}
+        onLoad={(info) => {
+          setWhole(true)
           startTransition(() => {
             setLoaded(true)
             onLoad?.(info)
           })
-        }
+        }}
         {...list}
       />
     </Greyed>

@@ -5,6 +5,7 @@ import {
   persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client'
+import { pause } from '@/lib/deadline'
 import { attempt } from '@/lib/failure'
 import { services } from '@/lib/services'
 import { KEY_PREFIX, orStorageFailure } from '@/lib/storage/record'
@@ -12,6 +13,8 @@ import { KEY_PREFIX, orStorageFailure } from '@/lib/storage/record'
 /** Raise it when the shape of anything cached changes. An older cache is dropped, and read from the server again. */
 const CACHE_FORMAT = '1'
 const WRITE_EVERY_MS = 2000
+/** A reply is drawn before it is saved. */
+const WRITE_AFTER_MS = 300
 /** Android writes a larger row, but cannot read it back. */
 const MAX_SAVED_BYTES = 2_000_000
 
@@ -63,13 +66,14 @@ function open(serverId: string): Cache {
   })
   const options = { queryClient: client, persister, buster: CACHE_FORMAT }
   const restored = attempt(() => persistQueryClientRestore({ ...options, maxAge: Infinity }))
+  const save = () => persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } })
 
   // Most polls change nothing, and keep the same object: those cost no write.
   const written = new WeakMap<Query, unknown>()
   client.getQueryCache().subscribe(({ type, query }) => {
     if (type !== 'updated' || !isKept(query) || written.get(query) === query.state.data) return
     written.set(query, query.state.data)
-    void restored.then(() => persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } }))
+    void Promise.all([restored, pause(WRITE_AFTER_MS)]).then(save)
   })
   caches.set(serverId, { client, restored })
   return { client, restored }

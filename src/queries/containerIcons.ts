@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { hashKey, useQuery } from '@tanstack/react-query'
 import { readIcons } from '@/lib/api/docker/icons'
 import { pause } from '@/lib/deadline'
 import { unwrap } from '@/lib/failure'
@@ -12,21 +12,30 @@ import { useConnection, useServerId } from './server'
 const GATHER_MS = 150
 const ICONS_PER_COMMAND = 8
 const KEEP_MS = 10 * 60_000
+/** Stands for the icon of a row that had gone when its turn came. To cancel a query costs as much as to draw the row. */
+const NOT_ASKED = ''
 
 interface Wish {
   serverId: string
   name: string
-  /** Aborted once no row shows this container. */
-  signal: AbortSignal
   grant(icon: Result<string | null>): void
 }
 
 let wishes: Wish[] = []
 const queue = inTurn()
 
+const keyOf = (name: string) => ['containerIcon', name]
+
+const isShown = ({ serverId, name }: Wish) =>
+  !!cacheOf(serverId)
+    .getQueryCache()
+    .get(hashKey(keyOf(name)))
+    ?.getObserversCount()
+
 async function grantSome(): Promise<void> {
   if (wishes.length > 0) await pause(GATHER_MS)
-  const open = wishes.filter((wish) => !wish.signal.aborted)
+  const open = wishes.filter(isShown)
+  for (const wish of wishes) if (!open.includes(wish)) wish.grant({ ok: true, value: NOT_ASKED })
   const batch = open.filter((wish) => wish.serverId === open[0]?.serverId).slice(0, ICONS_PER_COMMAND)
   wishes = open.filter((wish) => !batch.includes(wish))
   if (!batch[0]) return
@@ -48,13 +57,13 @@ export function useContainerIcon(name: string): string | undefined {
   const enabled = useConnection((state) => state.answering && state.ssh === 'ready')
   const { data } = useQuery<string | null>(
     {
-      queryKey: ['containerIcon', name],
-      queryFn: ({ signal }) => fetchIcon({ serverId, name, signal }),
-      staleTime: ({ state }) => (state.data ? 'static' : KEEP_MS),
+      queryKey: keyOf(name),
+      queryFn: () => fetchIcon({ serverId, name }),
+      staleTime: ({ state: { data } }) => (data ? 'static' : data === NOT_ASKED ? 0 : KEEP_MS),
       gcTime: KEEP_MS,
       enabled,
     },
     cacheOf(serverId),
   )
-  return data ?? undefined
+  return data || undefined
 }

@@ -25,7 +25,12 @@ export const hostRatesQuery: ServerQuery<MetricSample> = {
 }
 
 /** Null when the server has no UPS. */
-export const upsQuery: ServerQuery<UpsStatus | null> = { key: ['ups'], read: (link) => readUps(link), poll: true, persist: true }
+export const upsQuery: ServerQuery<UpsStatus | null> = {
+  key: ['ups'],
+  read: (link) => readUps(link),
+  poll: true,
+  persist: true,
+}
 
 /** The API logs an error each time it is asked for a UPS that is not there, so that is done seldom. */
 export function useUps(): QueryView<UpsStatus | null> {

@@ -9,7 +9,12 @@ import { useServerQuery, type QueryView } from './useServerQuery'
 const DETAILS_EVERY_MS = 60_000
 
 /** From the API alone. Null while the VM service is off. */
-export const vmsQuery: ServerQuery<Vm[] | null> = { key: ['vms'], read: (link) => readVms(link), poll: true, persist: true }
+export const vmsQuery: ServerQuery<Vm[] | null> = {
+  key: ['vms'],
+  read: (link) => readVms(link),
+  poll: true,
+  persist: true,
+}
 
 const vmDetailsQuery: ServerQuery<Record<string, VmDetails>> = {
   key: ['vmDetails'],

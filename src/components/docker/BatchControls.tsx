@@ -10,6 +10,9 @@ import { useBatchStore } from '@/stores/containerBatchStore'
 import type { Container } from '@/types/container'
 import BatchBanner from './BatchBanner'
 
+const canStart = (container: Container) => batchCommand('start', container)
+const canStop = (container: Container) => batchCommand('stop', container)
+
 interface Props {
   containers: Container[]
 }
@@ -19,10 +22,9 @@ export default memo(function BatchControls({ containers }: Props) {
   const serverId = useServerId()
   const batch = useBatchStore((all) => all[serverId])
   const isFree = useCanBeginBatch()
-  const startable = containers.filter((container) => batchCommand('start', container))
-  const stoppable = containers.filter((container) => batchCommand('stop', container))
 
   const askToStop = async () => {
+    const stoppable = containers.filter(canStop)
     const title = `Stop ${counted(stoppable.length, 'container')}?`
     const message = 'Every running container stops, one after another, and so does whatever it serves.'
     if (await confirm({ title, message, confirmLabel: 'Stop All', destructive: true })) {
@@ -37,10 +39,10 @@ export default memo(function BatchControls({ containers }: Props) {
           small
           tone="green"
           label="Start All"
-          disabled={!isFree || startable.length === 0}
-          onPress={() => runOnAll(serverId, 'start', startable)}
+          disabled={!isFree || !containers.some(canStart)}
+          onPress={() => runOnAll(serverId, 'start', containers.filter(canStart))}
         />
-        <Button small tone="red" label="Stop All" disabled={!isFree || stoppable.length === 0} onPress={askToStop} />
+        <Button small tone="red" label="Stop All" disabled={!isFree || !containers.some(canStop)} onPress={askToStop} />
       </ListHeading>
       {batch && <BatchBanner batch={batch} />}
     </>

@@ -66,9 +66,10 @@ export function resultIn({ status, location, body }: HttpReply): z.infer<typeof 
  * schema accepts wins over errors beside it.
  */
 export function valueIn<T>(payload: unknown, operation: Operation<T>): T {
-  const result = resultSchema.safeParse(payload).data
-  const value = result?.data == null ? undefined : operation.reply.safeParse(result.data)
+  const { data }: { data?: unknown } = Object(payload)
+  const value = data == null ? undefined : operation.reply.safeParse(data)
   if (value?.success) return value.data
-  if (result?.errors?.[0]) failWith(result.errors[0], operation.permission)
+  const error = resultSchema.safeParse(payload).data?.errors?.[0]
+  if (error) failWith(error, operation.permission)
   fail({ kind: 'badReply' }, 'The server sent a reply that Belfry cannot read.')
 }

@@ -71,13 +71,15 @@ export class FrameReader {
   }
 
   private readHead(byte: number): void {
-    this.head.push(byte)
-    const [first = 0, second = 0, ...longLength] = this.head
+    const { head } = this
+    head.push(byte)
+    const first = head[0] ?? 0
+    const second = head[1] ?? 0
     if (first & RESERVED || second & MASKED) throw new FrameError('A frame is masked or uses a reserved bit.')
-    if (this.head.length < headSize(second)) return
+    if (head.length < headSize(second)) return
     this.head = []
 
-    const missing = longLength.length ? longLength.reduce((sum, digit) => sum * 256 + digit) : second
+    const missing = head.length > 2 ? head.slice(2).reduce((sum, digit) => sum * 256 + digit) : second
     const opcode = first & ~FINAL
     const final = !!(first & FINAL)
     if (opcode >= OPCODE.close && opcode <= OPCODE.pong) {
