@@ -7,9 +7,9 @@ const { inlineRequiresPlugin } = require('metro-transform-plugins')
  */
 const importsLazily = (file = '') =>
   file.startsWith(join(__dirname, 'src')) ||
-  /node_modules[\\/](zod|@react-navigation|@tanstack|react-native-svg)[\\/]/.test(file)
+  /node_modules[\\/](@react-navigation|@tanstack|react-native-svg)[\\/]/.test(file)
 
-const isEsModule = (source) => /^(\.|@\/|zod\/|react-native-web\/)/.test(source) && !/\.(json|png)$/.test(source)
+const isEsModule = (source) => /^(\.|@\/|react-native-web\/)/.test(source) && !/\.(json|png)$/.test(source)
 
 // A default import is wrapped in case it is CommonJS, and a wrapped one is not inlined. Of those left, one is slow.
 const toRequires = { importInterop: (source) => (isEsModule(source) ? 'none' : 'babel'), lazy: ['color'] }

@@ -45,10 +45,12 @@ module.exports = [
     rules: {
       ...phoneRules,
       'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^zod|/resolvers/zod', message: 'Use @/lib/zod.' }] }],
       'no-console': 'error',
       'no-empty': 'error',
     },
   },
+  { files: ['src/lib/zod.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/lib/**', 'src/types/**'],
     ignores: TESTS,

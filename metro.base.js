@@ -4,7 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config')
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot)
   config.watchFolders = [__dirname]
-  config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo')
+  config.transformer.babelTransformerPath = require.resolve('./metro.transformer')
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg')
   config.resolver.sourceExts.push('svg')
   return config

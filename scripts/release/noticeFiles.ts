@@ -10,10 +10,12 @@ const INTRODUCTION = `# Third-party notices
 Belfry ships with the works below, grouped by the terms that they share. Each link leads to the source.
 \`npm run notices\` writes this page, and the app's Licences screen, from what the iOS and Android builds hold.`
 
+/** What esbuild has put together before Metro sees it. */
 async function embeddedFiles(): Promise<string[]> {
   const entryPoints = readdirSync('embed')
     .map((name) => `embed/${name}/index.ts`)
     .filter(existsSync)
+    .concat('src/lib/zod.ts')
   const pages = { entryPoints, bundle: true, outdir: 'unused', write: false }
   const { metafile } = await build({ ...pages, format: 'esm', loader: { '.ttf': 'empty' }, metafile: true })
   return Object.keys(metafile.inputs)

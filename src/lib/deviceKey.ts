@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 
 export const ED25519 = 'Ed25519'
 export const SSH_ED25519 = 'ssh-ed25519'

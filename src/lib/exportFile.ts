@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import type { SavedServer } from '@/types/server'
 import type { Settings } from '@/types/settings'
 import { fail } from './failure'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import type { SavedServer, Server } from '@/types/server'
 
 export const MAX_NAME_LENGTH = 40

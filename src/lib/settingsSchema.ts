@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import type { Settings } from '@/types/settings'
 import { TERMINAL_FONT_SIZE } from './terminalFont'
 

@@ -72,7 +72,8 @@ function connect(server: SavedServer, pollSeconds: () => number): Connection {
     onSeen: () => {
       if (seenMinute === thisMinute()) return
       seenMinute = thisMinute()
-      void putServer(id, (current) => current && { ...current, lastSeenAt: new Date().toISOString() })
+      const lastSeenAt = new Date().toISOString()
+      void afterFirstScreen().then(() => putServer(id, (current) => current && { ...current, lastSeenAt }))
     },
   })
 }

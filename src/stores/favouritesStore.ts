@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { unwrap } from '@/lib/failure'
 import { createSavedStore } from './savedStore'
 

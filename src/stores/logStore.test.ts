@@ -99,6 +99,22 @@ describe.each(['container', 'system'])('the %s log', (kind) => {
 })
 
 describe('a container log', () => {
+  test('draws a flood once a second, and its last line within half a second', async () => {
+    const { follow, write, state, texts } = openLog('container')
+    follow('ssh')
+    await pass()
+    const drawn = new Set()
+    for (let ms = 0; ms < 3200; ms += 50) {
+      write(numbered(100))
+      await pass(50)
+      drawn.add(state().lines)
+    }
+    expect(drawn.size).toBe(4)
+    write(['last'])
+    await pass(500)
+    expect([texts().length, texts().at(-1)]).toEqual([6401, 'last'])
+  })
+
   test('has stderr over SSH only, and puts it in its place when SSH comes', async () => {
     const { follow, write, texts } = openLog('container')
     for (const [text, source] of [['a'], ['b', 'stderr'], ['c']]) await pass(5).then(() => write([text], source))

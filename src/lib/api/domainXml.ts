@@ -1,5 +1,5 @@
 import { XMLParser } from 'fast-xml-parser'
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { fail } from '@/lib/failure'
 import type { OsType, VmDetails, VmScreen } from '@/types/vm'
 import { maybe, readable } from './lenient'

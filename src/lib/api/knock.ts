@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { withDeadline } from '@/lib/deadline'
 import { fail, toFailure } from '@/lib/failure'
 import type { GraphqlRequest } from '@/types/link'

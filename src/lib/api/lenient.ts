@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { toFailure } from '@/lib/failure'
 
 /** A null, missing or malformed value becomes undefined, and so spoils one figure instead of the whole reply. */

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini'
+import type { ZodMiniType } from '@/lib/zod'
 import type { Feature, Features } from '@/lib/features'
 
 export interface Operation<T> {

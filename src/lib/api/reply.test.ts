@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { attempt } from '@/lib/failure'
 import { resultIn, valueIn } from './reply'
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { fail } from '@/lib/failure'
 import type { HttpReply } from '@/types/net'
 import type { Operation } from './operation'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { attempt } from '@/lib/failure'
 import { featuresOf, type Features } from '@/lib/features'
 import { neededPermissions } from '@/lib/permissions'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { byName } from '@/lib/byName'
 import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { attempt, fail, unwrap } from '@/lib/failure'
 import { API_SINCE, featuresOf, releaseOf } from '@/lib/features'
 import type { ServerLink } from '@/types/link'

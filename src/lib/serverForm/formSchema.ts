@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { defaultPort } from '@/lib/address'
 import { HEADER_NAME, HEADER_VALUE } from '@/lib/headers'
 import { MAX_NAME_LENGTH } from '@/lib/serverSchema'

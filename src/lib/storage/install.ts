@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { services } from '@/lib/services'
 import { KEY_PREFIX, orStorageFailure, updateRecord, type RecordFormat } from './record'
 import { savedServerIds } from './serverRecords'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { attempt } from '@/lib/failure'
 import { services } from '@/lib/services'
 import { KEY_PREFIX, orStorageFailure } from './record'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { provideServices } from '@/lib/services'
 import { memoryStore } from '../../../test/support/memoryStore'
 import { readRecord, updateRecord } from './record'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { fail } from '@/lib/failure'
 import { inTurn } from '@/lib/inTurn'
 import { services } from '@/lib/services'

@@ -1,5 +1,5 @@
 import type { CloudStorage } from 'react-native-cloud-storage'
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { REQUEST_TIMEOUT_MS } from '@/lib/deadline'
 import { fail, FailureError } from '@/lib/failure'
 import type { CloudEntries, ServerSync } from '@/types/sync'

@@ -1,5 +1,5 @@
 import type { CloudKVExternalChangeEvent, CloudKVStorage, CloudStorage } from 'react-native-cloud-storage'
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { fail, FailureError } from '@/lib/failure'
 import type { ServerSync } from '@/types/sync'
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { readRecord, updateRecord, type RecordFormat } from '@/lib/storage/record'
 import type { Server } from '@/types/server'
 import type { Deletion, SyncLedger } from '@/types/sync'

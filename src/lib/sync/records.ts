@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { serverSchema } from '@/lib/serverSchema'
 import type { CloudEntries, Deletion, SyncRecord } from '@/types/sync'
 

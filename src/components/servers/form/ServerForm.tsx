@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native'
-import { zodResolver } from '@hookform/resolvers/zod'
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema'
 import { useForm } from 'react-hook-form'
 import Button from '@/components/Button'
 import Divider from '@/components/Divider'
@@ -43,7 +43,10 @@ interface Props {
 
 export default function ServerForm({ draft, startAtSsh }: Props) {
   const { saved, stored } = draft
-  const form = useForm({ resolver: zodResolver(serverFormSchema), defaultValues: typedServer(saved, stored) })
+  const form = useForm({
+    resolver: standardSchemaResolver(serverFormSchema),
+    defaultValues: typedServer(saved, stored),
+  })
   const { isDirty, isSubmitted } = form.formState
   const { busy, reports, start } = useTestAndSave(form, draft)
   const [hostKey, setHostKey] = useState<HostKeyFailure>()

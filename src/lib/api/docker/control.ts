@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { runOnHost } from '@/lib/api/host'
 import { defineOperation } from '@/lib/api/operation'
 import { features, send } from '@/lib/api/request'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { runOnHost, shellOf } from '@/lib/api/host'
 import { readable } from '@/lib/api/lenient'
 import { defineOperation } from '@/lib/api/operation'

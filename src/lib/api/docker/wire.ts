@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { rawId } from '@/lib/api/ids'
 import { maybe } from '@/lib/api/lenient'
 import type { ContainerState, ContainerStatus } from '@/types/container'

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { defineOperation } from '@/lib/api/operation'
 import { send } from '@/lib/api/request'
 import { attempt, unwrap } from '@/lib/failure'

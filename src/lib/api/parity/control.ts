@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { validActions } from '@/lib/actionRules'
 import { attempt, fail, unwrap } from '@/lib/failure'
 import { JOB_NAMES, whyNoCheck } from '@/lib/parityRules'

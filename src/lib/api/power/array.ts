@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { attempt, fail, FailureError, unwrap } from '@/lib/failure'
 import { OBSTACLES, passphraseProblem, whyNoStop } from '@/lib/powerRules'
 import { sh } from '@/lib/shell'

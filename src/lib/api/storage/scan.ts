@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from '@/lib/zod'
 import { attempt } from '@/lib/failure'
 import type { ServerLink } from '@/types/link'
 import type { Result } from '@/types/result'
