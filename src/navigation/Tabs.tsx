@@ -6,6 +6,7 @@ import Header from '@/components/header/Header'
 import DashboardScreen from '@/screens/DashboardScreen'
 import MoreScreen from '@/screens/MoreScreen'
 import ActiveServer from './ActiveServer'
+import OnceVisited from './OnceVisited'
 import type { TabParams } from './routes'
 import TabBar from './TabBar'
 
@@ -27,7 +28,9 @@ export default function Tabs() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => (
           <ActiveServer>
-            <ErrorBoundary>{children}</ErrorBoundary>
+            <OnceVisited>
+              <ErrorBoundary>{children}</ErrorBoundary>
+            </OnceVisited>
           </ActiveServer>
         )}
       >
