@@ -1,7 +1,12 @@
+const { hash } = require('node:crypto')
+const { readFileSync } = require('node:fs')
+const { join } = require('node:path')
 const { build } = require('esbuild')
 const withSvg = require('react-native-svg-transformer/expo')
 
 const ZOD_IN_USE = /src[\\/]lib[\\/]zod\.ts$/
+/** When one of these changes, what Metro has cached is out of date. */
+const DECIDING_FILES = ['babel.config.js', 'package-lock.json']
 
 /** zod/mini is made for tree shaking, which Metro does not do. Unshaken, it is a quarter of what a launch loads. */
 async function shake(contents) {
@@ -13,5 +18,5 @@ async function shake(contents) {
 module.exports = {
   transform: async (file) =>
     withSvg.transform(ZOD_IN_USE.test(file.filename) ? { ...file, src: await shake(file.src) } : file),
-  getCacheKey: () => require('zod/package.json').version,
+  getCacheKey: () => DECIDING_FILES.map((name) => hash('sha1', readFileSync(join(__dirname, name)))).join(),
 }

@@ -5,7 +5,6 @@ import { readStoredLedger } from '@/lib/sync/ledger'
 import type { Unsubscribe } from '@/types/net'
 import type { Services } from '@/types/services'
 import { askForKeyIfRefused, connections, followServers, showLastKnown } from './connectionStore'
-import { afterFirstScreen } from './firstScreen'
 import { loadSavedStores } from './loadSavedStores'
 import { keepLocked } from './lockStore'
 import { loadServers, useServersStore } from './serversStore'
@@ -21,7 +20,7 @@ export async function startApp(services: Services): Promise<Unsubscribe> {
   const { getState: settings } = useSettingsStore
   const pollSeconds = () => settings().pollSeconds
   await Promise.all([readOrReport(clearEarlierInstall), loadServers(), loadSavedStores()])
-  void afterFirstScreen().then(() => readOrReport(readStoredLedger))
+  void readOrReport(readStoredLedger)
 
   let liveId: string | undefined
   const reconcile = () => {

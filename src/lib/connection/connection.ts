@@ -31,7 +31,7 @@ const API_SECRET = /^(apiKey|header:|address:|certificate:)/
 export interface ConnectionOptions {
   openPush(options: PushOptions): PushChannel
   pollSeconds(): number
-  /** Only the probe goes out before this has ended: all else needs the API's version. */
+  /** The version check waits for this, and with it the socket. The probe does not. */
   afterLaunch?(): Promise<void>
   onState(state: ConnectionState): void
   onSample(sample: MetricSample): void
