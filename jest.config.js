@@ -18,7 +18,7 @@ const phone = (platform) => ({
     '^(?!.*node_modules).+\\.tsx?$': babelFor(platform),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|nitro-core|standard-navigation).+js$',
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|nitro-core|standard-navigation).+js$',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
   moduleNameMapper: alias,
