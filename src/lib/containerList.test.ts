@@ -1,4 +1,4 @@
-import { arrangeContainers, batchCommand } from './containerList'
+import { arrangeContainers, batchCommand, inNameOrder } from './containerList'
 
 const container = (name, more = {}) => ({
   id: name,
@@ -17,7 +17,7 @@ const CONTAINERS = [
 ]
 
 const arranged = (choices, facts = {}) =>
-  arrangeContainers(CONTAINERS, { search: '', filter: 'all', sort: 'name', ...choices }, facts).map(
+  arrangeContainers(inNameOrder(CONTAINERS), { search: '', filter: 'all', sort: 'name', ...choices }, facts).map(
     (item) => item.name ?? `# ${item.title}`,
   )
 

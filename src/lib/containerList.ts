@@ -50,7 +50,14 @@ function headed(group: GroupHeading['group'], title: string, members: Container[
   return members.length > 0 ? [{ group, title, running, total: members.length }, ...members] : []
 }
 
-/** Favourites, single containers, then each Compose project. A sort by load ranks across the projects. */
+/** Done once for each reply, and not for each key that is typed. */
+export const inNameOrder = (containers: Container[] | null): Container[] | null =>
+  containers && byName(containers, ({ name }) => name)
+
+/**
+ * Of containers in name order: favourites, single containers, then each Compose project. A sort by load ranks across
+ * the projects.
+ */
 export function arrangeContainers(
   containers: Container[],
   { search, filter, sort }: ListChoices,
@@ -59,10 +66,7 @@ export function arrangeContainers(
   const words = search.toLowerCase().split(/\s+/).filter(Boolean)
   const isFound = ({ name, image = '', project = '' }: Container) =>
     words.every((word) => `${name} ${image} ${project}`.toLowerCase().includes(word))
-  const shown = byName(
-    containers.filter((container) => FILTERS[filter](container, updates) && isFound(container)),
-    ({ name }) => name,
-  )
+  const shown = containers.filter((container) => FILTERS[filter](container, updates) && isFound(container))
   const loadOf = ({ id }: Container) => ranking?.get(id)?.[sort === 'cpu' ? 'cpuPct' : 'memB'] ?? -1
   if (sort !== 'name') shown.sort((a, b) => loadOf(b) - loadOf(a))
 

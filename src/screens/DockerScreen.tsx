@@ -2,12 +2,13 @@ import { useCallback } from 'react'
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import ContainerList from '@/components/docker/ContainerList'
 import ContainerSheet from '@/components/docker/ContainerSheet'
+import { inNameOrder } from '@/lib/containerList'
 import type { TabParams } from '@/navigation/routes'
 import { containersQuery, updatesQuery } from '@/queries/containers'
 import { useServerQuery } from '@/queries/useServerQuery'
 
 export default function DockerScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Docker'>) {
-  const view = useServerQuery(containersQuery)
+  const view = useServerQuery(containersQuery, { select: inNameOrder })
   const { data: containers } = view
   const updates = useServerQuery(updatesQuery, { enabled: !!containers?.length }).data
   const openName = route.params?.containerName

@@ -1,28 +1,20 @@
 import { useCallback, useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 import type { ListRenderItem } from '@shopify/flash-list'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
-import NeedsSsh from '@/components/ssh/NeedsSsh'
 import QueryState from '@/components/QueryState'
 import ScreenList from '@/components/ScreenList'
 import { arrangeContainers, isUp, type ListChoices, type ListItem } from '@/lib/containerList'
 import { hasUpdate, type UpdateTable } from '@/lib/containerUpdates'
-import { API_SINCE } from '@/lib/features'
-import { SPACE } from '@/lib/theme'
-import { useLacksExtras } from '@/queries/containers'
 import { useRanking, useStatsFeed } from '@/queries/containerStats'
 import { useServerId } from '@/queries/server'
 import type { QueryView } from '@/queries/useServerQuery'
 import { useFavouritesStore } from '@/stores/favouritesStore'
 import type { Container } from '@/types/container'
-import BatchControls from './BatchControls'
 import ContainerRow from './ContainerRow'
 import GroupRow from './GroupRow'
-import ListControls from './ListControls'
-import UpdateAllStrip from './UpdateAllStrip'
+import ListHead from './ListHead'
 
-const EXTRAS_NOTE = `Stats, pause and updates need SSH, or Unraid API ${API_SINCE.dockerExtras}.`
 const EVERYTHING: ListChoices = { search: '', filter: 'all', sort: 'name' }
 const NO_CONTAINERS: Container[] = []
 const NONE = { title: 'No containers', hint: 'Add one on the Apps or Docker page in Unraid, and it will show here.' }
@@ -44,7 +36,6 @@ interface Props {
 export default function ContainerList({ view, updates, onOpen }: Props) {
   const containers = view.data ?? NO_CONTAINERS
   const serverId = useServerId()
-  const lacksExtras = useLacksExtras()
   const [choices, setChoices] = useState(EVERYTHING)
   const byLoad = choices.sort !== 'name'
   const favourites = useFavouritesStore((all) => all[serverId])
@@ -75,19 +66,7 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
 
   // The controls are drawn while the list loads, so that its arrival has only rows to draw.
   const header = (containers.length > 0 || view.loading) && (
-    <View style={styles.header}>
-      {view.failure && <QueryState view={view} what="containers" />}
-      <BatchControls containers={containers} />
-      {lacksExtras && <NeedsSsh what={EXTRAS_NOTE} />}
-      <ListControls
-        choices={choices}
-        anyPaused={containers.some(({ state }) => state === 'paused')}
-        updateCount={outdated.length}
-        canSort={!lacksExtras}
-        onChange={setChoices}
-      />
-      {choices.filter === 'updates' && <UpdateAllStrip outdated={outdated} />}
-    </View>
+    <ListHead view={view} containers={containers} outdated={outdated} choices={choices} onChange={setChoices} />
   )
   const drawEmpty = () =>
     containers.length > 0 ? (
@@ -112,7 +91,3 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACE.row, marginTop: -SPACE.inline, marginBottom: SPACE.row },
-})
