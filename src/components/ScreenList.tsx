@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState, type Ref } from 'react'
+import { startTransition, useEffect, useEffectEvent, useMemo, useState, type Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { SPACE } from '@/lib/theme'
@@ -13,14 +13,18 @@ const FIRST_BATCH = { initialDrawBatchSize: 8 }
 // Enough to fill a tablet. The list lays out every row that it is given, in view or not.
 const FIRST_ROWS = 24
 
-interface Props<T> extends FlashListProps<T> {
+interface Props<T> extends Omit<FlashListProps<T>, 'onLoad'> {
   ref?: Ref<FlashListRef<T>>
+  /** The rows are still on their way, whatever `data` holds. */
+  loading?: boolean
+  /** The first rows have been drawn. */
+  onLoad?(): void
 }
 
 const Gap = () => <View style={styles.gap} />
 
 /** What ScreenScroll is, for a list that may be long. */
-export default function ScreenList<T>({ data, drawDistance = 250, onLoad, onEndReached, ...list }: Props<T>) {
+export default function ScreenList<T>({ data, loading, drawDistance = 250, onLoad, onEndReached, ...list }: Props<T>) {
   const padding = usePagePadding()
   const refreshControl = usePullToRefresh()
   // The rows in view come first. Those beyond them follow in a pass that gives way to touches.
@@ -28,6 +32,19 @@ export default function ScreenList<T>({ data, drawDistance = 250, onLoad, onEndR
   // Not in that pass: FlashList takes in new data as it renders, so a render that is set aside would mislead it.
   const [whole, setWhole] = useState(false)
   const rows = useMemo(() => (whole ? data : data?.slice(0, FIRST_ROWS)), [whole, data])
+  const drawTheRest = useEffectEvent(() => {
+    setWhole(true)
+    startTransition(() => {
+      setLoaded(true)
+      onLoad?.()
+    })
+  })
+  const hasRows = !loading && !!data?.length
+  useEffect(() => {
+    if (!hasRows) return
+    const frame = requestAnimationFrame(() => drawTheRest())
+    return () => cancelAnimationFrame(frame)
+  }, [hasRows])
   return (
     <Greyed>
       <FlashList
@@ -42,13 +59,6 @@ export default function ScreenList<T>({ data, drawDistance = 250, onLoad, onEndR
         overrideProps={FIRST_BATCH}
         drawDistance={loaded ? drawDistance : 0}
         onEndReached={whole ? onEndReached : undefined}
-        onLoad={(info) => {
-          setWhole(true)
-          startTransition(() => {
-            setLoaded(true)
-            onLoad?.(info)
-          })
-        }}
         {...list}
       />
     </Greyed>

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react'
+import { View } from 'react-native'
 import type { ListRenderItem } from '@shopify/flash-list'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
@@ -21,11 +22,18 @@ const NONE = { title: 'No containers', hint: 'Add one on the Apps or Docker page
 const OFF = { title: 'Docker is off', hint: 'Start the array, and enable Docker in Unraid under Settings › Docker.' }
 const NO_MATCH = { icon: 'search', title: 'No containers match' } as const
 const NO_UPDATES = { icon: 'update', title: 'No updates are waiting' } as const
-/** About two rows. */
-const DRAWN_AHEAD = 220
+const USUAL_ROW_HEIGHT = 110
 
-const keyOf = (item: ListItem) => ('group' in item ? `${item.group}/${item.title}` : item.name)
-const typeOf = (item: ListItem) => ('group' in item ? 'heading' : 'container')
+/**
+ * FlashList takes no hint of a row's height: it guesses 200 until it has measured one, and so would need two layouts
+ * to fill the screen. It measures this blank while the list loads.
+ */
+const BLANK = { name: '', style: { height: USUAL_ROW_HEIGHT } }
+const ONE_BLANK = [BLANK]
+type Line = ListItem | typeof BLANK
+
+const keyOf = (item: Line) => ('group' in item ? `${item.group}/${item.title}` : item.name)
+const typeOf = (item: Line) => ('group' in item ? 'heading' : 'container')
 
 interface Props {
   view: QueryView<Container[] | null>
@@ -49,10 +57,12 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
     [containers, choices, favourites, updates, ranking],
   )
   const outdated = useMemo(() => containers.filter((container) => hasUpdate(container, updates)), [containers, updates])
-  const renderItem = useCallback<ListRenderItem<ListItem>>(
+  const renderItem = useCallback<ListRenderItem<Line>>(
     ({ item, index }) =>
       'group' in item ? (
         <GroupRow {...item} />
+      ) : 'style' in item ? (
+        <View style={item.style} />
       ) : (
         <ContainerRow
           container={item}
@@ -80,11 +90,12 @@ export default function ContainerList({ view, updates, onOpen }: Props) {
     )
   return (
     <ScreenList
-      data={items}
+      data={view.loading ? ONE_BLANK : items}
+      loading={view.loading}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
-      drawDistance={DRAWN_AHEAD}
+      drawDistance={2 * USUAL_ROW_HEIGHT}
       onLoad={() => setLoaded(true)}
       ListHeaderComponent={header || null}
       ListEmptyComponent={items.length === 0 ? drawEmpty() : null}

@@ -40,6 +40,7 @@ export default function ListHead({ view, containers, outdated, choices, onChange
         onChange={onChange}
       />
       {choices.filter === 'updates' && <UpdateAllStrip outdated={outdated} />}
+      {view.loading && <QueryState view={view} what="containers" />}
     </View>
   )
 }
